@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { instant, integerBetween, numberBetween, recordId, text } from '../models/fields';
+import { defineModel, type RecordOf } from '../models/model';
+
+export const OFFICE_DEVICE_TYPES = ['desk', 'bike', 'stand', 'elliptical', 'mediaWall', 'treadmill'] as const;
+export type OfficeDeviceType = (typeof OFFICE_DEVICE_TYPES)[number];
+
+/** `state` and `bleId` are left out: they stay on the phone that paired the device. */
+export const deviceModel = defineModel({
+  resource: 'devices',
+  scope: 'own',
+  fields: z.object({
+    type: z.enum([...OFFICE_DEVICE_TYPES, 'sensor']),
+    name: text(60),
+    lastSeen: instant.nullable().default(null),
+    /** Sitting, standing and walking height. */
+    presets: z.array(integerBetween(0, 250)).length(3).nullable().default(null),
+  }),
+  lookup: (device) => ({ group: device.type, from: device.name }),
+});
+
+export const deviceSessionModel = defineModel({
+  resource: 'device-sessions',
+  scope: 'own',
+  fields: z.object({
+    deviceId: recordId,
+    startedAt: instant,
+    endedAt: instant.nullable().default(null),
+    distanceM: numberBetween(0, 1_000_000).default(0),
+    calories: numberBetween(0, 100_000).default(0),
+    avgHeartRate: integerBetween(30, 220).nullable().default(null),
+  }),
+  check: ({ startedAt, endedAt }) =>
+    endedAt && endedAt < startedAt ? { endedAt: 'A session cannot end before it starts.' } : undefined,
+  lookup: (session) => ({ group: session.deviceId, from: session.startedAt }),
+});
+
+export type Device = RecordOf<typeof deviceModel>;
+export type DeviceSession = RecordOf<typeof deviceSessionModel>;

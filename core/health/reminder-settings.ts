@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { clockTime, instant, integerBetween, weekdays } from '../models/fields';
+import { defineModel, type RecordOf } from '../models/model';
+
+export const HEALTH_REMINDER_ID = 'settings';
+
+export const healthReminderModel = defineModel({
+  resource: 'health-reminders',
+  scope: 'own',
+  fields: z.object({
+    sitEvery: integerBetween(15, 120).default(45),
+    waterEvery: integerBetween(30, 240).default(60),
+    activeFrom: clockTime.default('09:00'),
+    activeTo: clockTime.default('18:00'),
+    sitOn: z.boolean().default(false),
+    waterOn: z.boolean().default(false),
+    workdays: weekdays.default([1, 2, 3, 4, 5]),
+    pausedUntil: instant.nullable().default(null),
+  }),
+  naturalId: () => HEALTH_REMINDER_ID,
+});
+
+export type HealthReminder = RecordOf<typeof healthReminderModel>;
