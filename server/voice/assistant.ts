@@ -1,0 +1,3 @@
+import type { Assistant } from './skill';
+
+export const answer: Assistant = async () => ({ intent: 'other', record: null, reply: "I don't know." });
