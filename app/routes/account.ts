@@ -1,0 +1,11 @@
+import { t } from '@/src/i18n';
+import { NameScreen } from '../account/name';
+import { ProfileScreen } from '../account/profile';
+import { SyncScreen } from '../account/sync';
+import { formOptions } from './options';
+
+export const accountRoutes = {
+  Profile: { screen: ProfileScreen, linking: 'profile', options: { title: t('account.profile') } },
+  Name: { screen: NameScreen, linking: 'profile/name', options: formOptions(t('account.name')) },
+  Sync: { screen: SyncScreen, linking: 'sync', options: { title: t('common.sync.title') } },
+};

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function TodoView(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { MotionBar } from '../devices/motion-bar';
+import { PlayerBar } from '../discover/player-bar';
+import { ReminderBar } from '../reminders/reminder-bar';
+
+/** They take their own space at the foot of a screen, so they never cover its content. */
+export function Bars(): ReactElement {
+  return (
+    <>
+      <ReminderBar />
+      <PlayerBar />
+      <MotionBar />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+/** Where the app runs. */
+export interface Host {
+  /** A browser always talks to the server that served it; a phone is told which. */
+  fixedServerUrl?: string;
+  suggestedServerUrl: string;
+  /** Says why the app cannot run here, if it cannot. */
+  claim(): Promise<'otherTab' | 'insecure' | undefined>;
+  /** False where the system would refuse to talk to this address. */
+  allowsAddress(url: string): boolean;
+  /** Opens the app's page in the system settings. A browser has none. */
+  openSettings?(): Promise<void>;
+}

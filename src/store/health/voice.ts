@@ -1,0 +1,3 @@
+import type { VoiceActions } from '../voice/action';
+
+export const healthActions: VoiceActions<'logHealth' | 'setPosture' | 'pauseReminders'> = {};
