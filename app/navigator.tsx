@@ -21,6 +21,7 @@ import { deviceRoutes } from './routes/devices';
 import { discoverRoutes } from './routes/discover';
 import { healthRoutes } from './routes/health';
 import { messageRoutes } from './routes/messages';
+import { reminderRoutes } from './routes/reminders';
 import { todoRoutes } from './routes/todos';
 import { toolRoutes } from './routes/tools';
 import { DevicesTab } from './tabs/devices';
@@ -62,6 +63,7 @@ const Stack = createNativeStackNavigator({
     ...accountRoutes,
     ...calendarRoutes,
     ...todoRoutes,
+    ...reminderRoutes,
     ...healthRoutes,
     ...deviceRoutes,
     ...messageRoutes,

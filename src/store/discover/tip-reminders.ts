@@ -1,0 +1,3 @@
+import type { ReminderSource } from '../../reminders/source';
+
+export const tipReminders: ReminderSource[] = [];
