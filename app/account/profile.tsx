@@ -6,7 +6,7 @@ import { useSyncSummary } from '@/components/shell/sync-badge';
 import { Button, Card, ChipChoice, Divider, ListRow, Screen, Section } from '@/components/ui';
 import { UNIT_SYSTEMS } from '@/core/units';
 import { useUnits, useUser } from '@/src/store/account/current';
-import { updateProfile } from '@/src/store/account/profile';
+import { exportEverything, updateProfile } from '@/src/store/account/profile';
 import { deleteAccount, editsAtRisk, signOut } from '@/src/store/account/session';
 import { confirmDanger } from '@/src/store/feedback';
 
@@ -64,7 +64,14 @@ export function ProfileScreen(): ReactElement {
             subtitle={sync?.text ?? t('common.sync.upToDate')}
             onPress={() => navigation.navigate('Sync')}
           />
+          <Divider />
+          <ListRow
+            title={t('account.privacy')}
+            subtitle={t('account.privacyHint')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </Card>
+        <Button icon="download-outline" title={t('account.export')} onPress={exportEverything} />
       </Section>
       <Button icon="log-out-outline" title={t('account.signOut')} onPress={leave} />
       <Button kind="danger" icon="trash-outline" title={t('account.delete')} onPress={erase} />

@@ -1,4 +1,6 @@
 import type { ProfileChanges, User } from '@/core/account/user';
+import { upload } from '../../api/client';
+import { files } from '../../platform/files';
 import { account, useSession } from './current';
 import { saveSession } from './saved-session';
 
@@ -15,4 +17,11 @@ export async function refreshProfile(): Promise<void> {
 
 export async function updateProfile(changes: ProfileChanges): Promise<void> {
   await keep((await account().api.patch<User>('/me', changes)).data);
+}
+
+export async function exportEverything(): Promise<void> {
+  const { api, engine } = account();
+  await engine.push();
+  const { data } = await api.get<string>('/me/export', { responseType: 'text', timeout: upload().timeout });
+  await files.share('smart-office.json', 'application/json', data);
 }
