@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { MotionBar } from '@/components/devices/motion-bar';
+import { CrashGuard } from '@/components/shell/crash-guard';
 import { StartScreen } from '@/components/shell/start-screen';
 import { DialogHost } from '@/components/ui/dialog';
 import { VoiceSheet } from '@/components/voice/voice-sheet';
@@ -43,7 +44,9 @@ export function Root(): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="light" />
-          <View style={styles.column}>{(fontsLoaded || fontError) && <Current />}</View>
+          <View style={styles.column}>
+            <CrashGuard>{(fontsLoaded || fontError) && <Current />}</CrashGuard>
+          </View>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -13,6 +13,17 @@ export async function openAs(page: Page, { session }: ForkedMember, path = '') {
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
+/** Fills in the sign-in screen that the page is showing. */
+export async function signIn(page: Page, email: string, codeFor: (email: string) => Promise<string>) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await button(page, 'Email me a code').click();
+  const code = page.getByRole('textbox', { name: 'Code' });
+  await expect(code).toBeVisible();
+  await code.fill(await codeFor(email));
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeHidden();
+}
+
 /** Types a request into the voice sheet, opening it if need be. */
 export async function say(page: Page, words: string) {
   const input = page.getByRole('textbox', { name: 'Type a request' });
