@@ -5,12 +5,22 @@ import { defineModel, type RecordOf } from '../models/model';
 export const AUDIO_CATEGORIES = ['news', 'financeTech', 'audiobook', 'storytelling', 'kids'] as const;
 export type AudioCategory = (typeof AUDIO_CATEGORIES)[number];
 
-const MAX_AUDIO_SECONDS = 100 * 3600;
+export const MAX_TIP_LENGTH = 600;
+export const MAX_AUDIO_SECONDS = 100 * 3600;
+
+const httpsAddress = z.url({ protocol: /^https$/ });
+/** The demo serves its generated audio itself. */
+const DEMO_FILE = /^\/demo\/([\w-]+\/)*[\w-]+\.wav$/;
+
+const audioAddress = text(2000).refine(
+  (url) => DEMO_FILE.test(url) || (/^https:\/\/\S+$/i.test(url) && httpsAddress.safeParse(url).success),
+  'Enter an address that starts with https://',
+);
 
 export const tipModel = defineModel({
   resource: 'tips',
   scope: 'published',
-  fields: z.object({ title: text(100), body: text(600), publishOn: plainDate }),
+  fields: z.object({ title: text(100), body: text(MAX_TIP_LENGTH), publishOn: plainDate }),
   lookup: (tip) => ({ from: tip.publishOn }),
 });
 
@@ -20,7 +30,7 @@ export const audioItemModel = defineModel({
   fields: z.object({
     title: text(100),
     category: z.enum(AUDIO_CATEGORIES),
-    url: z.url({ protocol: /^https$/, error: 'Enter an address that starts with https://' }).max(2000),
+    url: audioAddress,
     durationSec: integerBetween(1, MAX_AUDIO_SECONDS),
   }),
   lookup: (item) => ({ group: item.category, from: item.updatedAt }),
@@ -40,5 +50,8 @@ export const newsSubscriptionModel = defineModel({
   naturalId: ({ category }) => category,
 });
 
-export type Tip = RecordOf<typeof tipModel>;
-export type AudioItem = RecordOf<typeof audioItemModel>;
+/** `authorId` is null once the author's account is deleted. */
+type Published<M> = Omit<RecordOf<M>, 'userId'> & { authorId: string | null };
+
+export type Tip = Published<typeof tipModel>;
+export type AudioItem = Published<typeof audioItemModel>;

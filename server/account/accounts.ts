@@ -2,6 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { MAX_NAME_LENGTH, type ProfileChanges, type User } from '@/core/account/user';
 import { toIso } from '@/core/time';
 import type { Database, UserRow } from '../db/schema';
+import { eraseMember } from '../messages/erase-member';
 
 const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
@@ -56,9 +57,13 @@ export class Accounts {
     return this.toUser(row);
   }
 
-  /** Sessions and records go with it, by their foreign keys. */
-  async remove(userId: string): Promise<void> {
-    await this.db.deleteFrom('users').where('id', '=', userId).execute();
+  /** Sessions, records and authorship go by their foreign keys. Returns the members whose copies changed. */
+  async remove(userId: string, now: number): Promise<string[]> {
+    return this.db.transaction().execute(async (trx) => {
+      const affected = await eraseMember(trx, userId, now);
+      await trx.deleteFrom('users').where('id', '=', userId).execute();
+      return affected;
+    });
   }
 
   private toUser(row: UserRow): User {

@@ -52,7 +52,7 @@ async function* exportOf(user: User, records: RecordReader): AsyncGenerator<stri
   yield '}';
 }
 
-export function accountRoutes(api: Api, { accounts, codes, hints, records }: Services): void {
+export function accountRoutes(api: Api, { accounts, codes, hints, records, now }: Services): void {
   const response = { 200: userSchema };
 
   api.post('/auth/logout', async ({ user, token }, reply) => {
@@ -70,7 +70,7 @@ export function accountRoutes(api: Api, { accounts, codes, hints, records }: Ser
   });
 
   api.delete('/me', async ({ user }, reply) => {
-    await accounts.remove(user.id);
+    for (const memberId of await accounts.remove(user.id, now())) hints.publish(memberId, 'records');
     await codes.forget(user.email);
     hints.publish(user.id, 'sessions');
     return reply.status(204).send();

@@ -37,6 +37,20 @@ export interface Tables {
     counted_from: string;
   };
   records: RecordRow;
+  /** The master copy. Each member has their own in `records`. */
+  conversations: { id: string; body: string };
+  /** Makes message ids global, and finds a sender's messages. The text is only in `records`. */
+  sent_messages: { id: string; conversation_id: string; sender_id: string; sent_at: string };
+  /** Tips and audio items. */
+  published: {
+    resource: string;
+    id: string;
+    deleted: 0 | 1;
+    author_id: string | null;
+    /** The first date on which readers see it, or empty for at once. */
+    publish_on: string;
+    body: string;
+  };
 }
 
 export type Database = Kysely<Tables>;
