@@ -3,7 +3,7 @@ import type { FieldErrors } from '../errors';
 import { instant, recordId } from '../models/fields';
 import { defineModel, type DraftOf, type RecordOf } from '../models/model';
 import { MAX_CLOCK_LEAD_MS } from '../sync/protocol';
-import { fromMetric, roundTo, toMetric, UNITS, unitSymbol, type Unit } from '../units';
+import { fromMetric, roundTo, toMetric, UNITS, unitSymbol, type Unit, type UnitSystem } from '../units';
 import { KIND_RULES, READING_KINDS, type ReadingKind } from './kinds';
 
 export interface Measurement {
@@ -45,3 +45,8 @@ export const healthReadingModel = defineModel({
 
 export type HealthReading = RecordOf<typeof healthReadingModel>;
 export type ReadingDraft = DraftOf<typeof healthReadingModel>;
+
+export const GLASS = {
+  metric: { kind: 'water', value: 250, unit: 'ml' },
+  imperial: { kind: 'water', value: 8, unit: 'floz' },
+} as const satisfies Record<UnitSystem, Measurement>;
