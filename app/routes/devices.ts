@@ -1,1 +1,8 @@
-export const deviceRoutes = {};
+import { t } from '@/src/i18n';
+import { AddDeviceScreen } from '../devices/add';
+import { DeviceScreen } from '../devices/device';
+
+export const deviceRoutes = {
+  AddDevice: { screen: AddDeviceScreen, linking: 'devices/add', options: { title: t('devices.add') } },
+  Device: { screen: DeviceScreen, linking: 'device/:id', options: { title: t('devices.device') } },
+};

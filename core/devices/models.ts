@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { instant, integerBetween, numberBetween, recordId, text } from '../models/fields';
-import { defineModel, type RecordOf } from '../models/model';
+import { defineModel, type DraftOf, type RecordOf } from '../models/model';
 
 export const OFFICE_DEVICE_TYPES = ['desk', 'bike', 'stand', 'elliptical', 'mediaWall', 'treadmill'] as const;
 export type OfficeDeviceType = (typeof OFFICE_DEVICE_TYPES)[number];
+export type DeviceType = OfficeDeviceType | 'sensor';
+
+const MIN_TRAVEL_CM = 5;
 
 /** `state` and `bleId` are left out: they stay on the phone that paired the device. */
 export const deviceModel = defineModel({
@@ -15,7 +18,24 @@ export const deviceModel = defineModel({
     lastSeen: instant.nullable().default(null),
     /** Sitting, standing and walking height. */
     presets: z.array(integerBetween(0, 250)).length(3).nullable().default(null),
+    /** The driver's id. It is found again when the device is paired. */
+    driver: text(40).nullable().default(null),
+    /** Which simulator stands in for the hardware, if one does. */
+    simulator: text(40).nullable().default(null),
+    /** The user's own limits, which for a stand or a wall are its end points. */
+    minCm: numberBetween(0, 250).nullable().default(null),
+    maxCm: numberBetween(0, 250).nullable().default(null),
+    /** Added to the height that the device reports. */
+    correctionCm: numberBetween(-30, 30).default(0),
+    /** What the keypad shows, for a lift that does not say. */
+    keypadUnit: z.enum(['cm', 'in']).nullable().default(null),
+    /** The user's number on a shared scale. */
+    scaleUser: integerBetween(0, 254).nullable().default(null),
   }),
+  check: ({ minCm, maxCm }) =>
+    minCm !== null && maxCm !== null && maxCm - minCm < MIN_TRAVEL_CM
+      ? { maxCm: 'The highest position must be well above the lowest.' }
+      : undefined,
   lookup: (device) => ({ group: device.type, from: device.name }),
 });
 
@@ -37,3 +57,4 @@ export const deviceSessionModel = defineModel({
 
 export type Device = RecordOf<typeof deviceModel>;
 export type DeviceSession = RecordOf<typeof deviceSessionModel>;
+export type DeviceDraft = DraftOf<typeof deviceModel>;
