@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clockTime, instant, integerBetween, weekdays } from '../models/fields';
-import { defineModel, type RecordOf } from '../models/model';
+import { defineModel, type DraftOf, type RecordOf } from '../models/model';
 
 export const HEALTH_REMINDER_ID = 'settings';
 
@@ -16,8 +16,12 @@ export const healthReminderModel = defineModel({
     waterOn: z.boolean().default(false),
     workdays: weekdays.default([1, 2, 3, 4, 5]),
     pausedUntil: instant.nullable().default(null),
+    /** A nudge that falls in a timed event waits for its end. */
+    holdInEvents: z.boolean().default(true),
   }),
   naturalId: () => HEALTH_REMINDER_ID,
 });
 
 export type HealthReminder = RecordOf<typeof healthReminderModel>;
+export type HealthReminderDraft = DraftOf<typeof healthReminderModel>;
+export type NudgeSettings = Omit<HealthReminder, 'id' | 'userId' | 'updatedAt'>;

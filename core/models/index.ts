@@ -1,5 +1,6 @@
 import { deviceModel, deviceSessionModel } from '../devices/models';
 import { audioItemModel, newsSubscriptionModel, playbackProgressModel, tipModel } from '../discover/models';
+import { postureMarkModel } from '../health/posture';
 import { healthReadingModel } from '../health/reading';
 import { healthReminderModel } from '../health/reminder-settings';
 import { conversationModel, messageModel } from '../messages/models';
@@ -18,6 +19,7 @@ export const MODELS: readonly Model[] = [
   deviceSessionModel,
   healthReadingModel,
   healthReminderModel,
+  postureMarkModel,
   tipModel,
   audioItemModel,
   playbackProgressModel,
