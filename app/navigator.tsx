@@ -43,6 +43,7 @@ const Tabs = createBottomTabNavigator({
     headerShown: false,
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
+    tabBarStyle: { minHeight: 56 },
     tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 13, flexShrink: 0 },
   },
   screenLayout: ({ children }) => <Frame inTabs>{children}</Frame>,

@@ -7,12 +7,12 @@ import { phoneLocale, phoneZone } from '../../platform/locale';
 import { describeError } from '../../utils/errors';
 import { account, records } from '../account/current';
 import { liveQuery } from '../live';
-import { resolveProposal } from './actions';
 import { present } from './proposals';
 import { hush } from './speech';
 import { beginTurn, useVoice } from './state';
 
 const RECENT_TURNS = 5;
+const STOP_EVERYTHING: Proposal = { intent: 'deviceControl', record: { action: 'stop' } };
 
 /** What the server needs to take the next words as an answer or a correction. */
 let context: string | undefined;
@@ -44,7 +44,7 @@ export async function askAssistant(words: string): Promise<void> {
   hush();
   const isCurrent = beginTurn({ phase: 'thinking', transcript });
   try {
-    if (isStopRequest(transcript)) await resolveProposal({ intent: 'deviceControl', record: { action: 'stop' } });
+    if (isStopRequest(transcript)) return await present('', [STOP_EVERYTHING], isCurrent);
     const answer = await fetchAnswer(transcript);
     if (!isCurrent()) return;
     [previousContext, context] = [context, answer.context];
