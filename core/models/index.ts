@@ -1,5 +1,6 @@
 import { deviceModel, deviceSessionModel } from '../devices/models';
 import { audioItemModel, newsSubscriptionModel, playbackProgressModel, tipModel } from '../discover/models';
+import { healthGoalsModel } from '../health/goals';
 import { postureMarkModel } from '../health/posture';
 import { healthReadingModel } from '../health/reading';
 import { healthReminderModel } from '../health/reminder-settings';
@@ -19,6 +20,7 @@ export const MODELS: readonly Model[] = [
   deviceSessionModel,
   healthReadingModel,
   healthReminderModel,
+  healthGoalsModel,
   postureMarkModel,
   tipModel,
   audioItemModel,
