@@ -1,0 +1,3 @@
+import type { Contacts } from './contacts-type';
+
+export const contacts: Contacts = {};
