@@ -8,7 +8,7 @@ const HOUR =
 const FRACTION =
   '(?:(?:a )?quarter (?:past|after|to|till)|half(?: past)?|\\d\\d?(?: minutes?)? (?:past|after)|\\d\\d? minutes? (?:to|till)) ';
 const CLOCK = `((?:${FRACTION})?(?:(?:12 )?(?:noon|mid ?day|midnight)|${HOUR}(?: ?o'? ?clock)?(?: ?[ap]m)?(?:-?ish)?))`;
-const AT = '(?:(?:at|by|around|about|before|@|starting at) (?:around |about )?)';
+const AT = '(?:(?:at|by|around|about|before|@|starting (?:at|from)) (?:around |about )?)';
 const UNTIL = '(?: (?:to|until|till|til|through) | ?[-–] ?)';
 const NUMBER_ENDS =
   /^\s*($|[,.!?;]|(to|on|in|for|and|with|that|about|at|please|called|named|label+ed|every|each|daily|this|next|today|tomorrow|tonight|so|instead|sharp|then|the|from|until|weekdays?|weekends?|\w+days?)\b)/;

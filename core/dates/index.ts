@@ -16,7 +16,7 @@ export interface DateOptions {
 }
 
 const RULES = [...DAY_RULES, ...CLOCK_RULES];
-const GLUE = /^(?:,? (?:(?:on|of|at|for|by) )?|,)/;
+const GLUE = /^(?:,? (?:(?:on|of|at|for|by|from) )?|,)/;
 const LEAD_IN = /(?:\b(?:due|starting|on|by|for|at|before) ){1,2}$/;
 
 const clashes = (a: Parts, b: Parts): boolean =>
