@@ -1,0 +1,77 @@
+import { parseFields } from '@/core/models/model';
+import { todoModel, type Todo, type TodoDraft } from '@/core/plan/todo';
+import { nextRepeat } from '@/core/plan/todo-schedule';
+import { toIso } from '@/core/time';
+import { RecordGone, type Edit, type LocalRecords } from '../../db/records';
+import { readTodo } from '../../db/todos';
+import { idFor } from '../../utils/id';
+
+export interface TodoEdit {
+  todo: Todo;
+  /** The repeat that completing it made. */
+  next?: Todo;
+  undo(): Promise<unknown>;
+}
+
+const edit = (id: string, draft: unknown): Edit => ({ model: todoModel, id, draft });
+
+/**
+ * Every write to a to-do passes through here, so that however it reaches 100 it gets its completion time and its
+ * next repeat. The completed one stays as history, and hands its rule on.
+ */
+async function write(
+  store: LocalRecords,
+  id: string,
+  zone: string,
+  draftFrom: (current: Todo | undefined) => unknown,
+): Promise<TodoEdit> {
+  let reverse: Edit[] = [];
+  const saved = await store.apply(async (tx) => {
+    const now = store.context.now();
+    const current = await readTodo(tx, id);
+    const fields = parseFields(todoModel, draftFrom(current), now);
+    reverse = [edit(id, current ?? null)];
+    if (fields.status !== 'done' || current?.status === 'done') return [edit(id, fields)];
+
+    const done = edit(id, { ...fields, completedAt: toIso(now), rrule: null, snoozedFrom: null });
+    const next = nextRepeat(fields, now, zone);
+    if (!next) return [done];
+    // Two phones that complete the same to-do make one next repeat between them.
+    const sharedId = idFor(`todo-after/${id}`);
+    const nextId = (await readTodo(tx, sharedId)) ? store.context.newId() : sharedId;
+    reverse.push(edit(nextId, null));
+    return [done, edit(nextId, next)];
+  });
+  const [todo, next] = saved as [Todo, Todo?];
+  return { todo, next, undo: () => store.apply(reverse) };
+}
+
+export function insertTodo(store: LocalRecords, draft: TodoDraft, zone: string): Promise<TodoEdit> {
+  return write(store, store.context.newId(), zone, () => draft);
+}
+
+export function reviseTodo(
+  store: LocalRecords,
+  id: string,
+  zone: string,
+  change: (current: Todo) => Partial<TodoDraft>,
+): Promise<TodoEdit> {
+  return write(store, id, zone, (current) => {
+    if (!current) throw new RecordGone();
+    const changes = change(current);
+    return {
+      ...current,
+      // A new due date replaces a due time and the other way round; a status given alone sets the progress.
+      ...((changes.dueAt ?? changes.dueOn) && { dueAt: null, dueOn: null }),
+      ...(changes.status && changes.status !== current.status && { progress: undefined }),
+      ...changes,
+    };
+  });
+}
+
+export async function eraseTodo(store: LocalRecords, id: string): Promise<TodoEdit> {
+  const todo = await store.get(todoModel, id);
+  if (!todo) throw new RecordGone();
+  await store.remove(todoModel, id);
+  return { todo, undo: () => store.save(todoModel, todo, id) };
+}
