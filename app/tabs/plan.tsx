@@ -6,7 +6,7 @@ import { CalendarView } from '@/components/plan/calendar-view';
 import { MemoView } from '@/components/plan/memo-view';
 import { TodoView } from '@/components/plan/todo-view';
 import { TabScreen } from '@/components/shell/tab-screen';
-import { Segmented } from '@/components/ui';
+import { IconButton, Segmented } from '@/components/ui';
 import { space } from '@/src/theme';
 
 const VIEWS = ['calendar', 'todos', 'memos'] as const;
@@ -16,7 +16,7 @@ export function PlanTab({ route }: StaticScreenProps<{ view?: (typeof VIEWS)[num
   const navigation = useNavigation();
   const view = VIEWS.find((name) => name === route.params?.view) ?? 'calendar';
   return (
-    <TabScreen fixed title={t('common.tabs.plan')} subtitle={t('plan.subtitle')}>
+    <TabScreen fixed title={t('common.tabs.plan')} subtitle={t('plan.subtitle')} actions={<IconButton icon="search" label={t('plan.search.title')} onPress={() => navigation.navigate('PlanSearch')} />}>
       <View style={styles.switcher}>
         <Segmented
           label={t('plan.views')}

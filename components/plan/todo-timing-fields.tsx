@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { followDate } from '@/core/plan/recurrence-pattern';
 import { REPEAT_FROM } from '@/core/plan/todo';
 import type { TodoValues } from '@/core/plan/todo-form';
 import { MORNING } from '@/core/plan/todo-schedule';
@@ -19,8 +20,8 @@ export function TodoTimingFields({ form }: { form: Form<TodoValues> }): ReactEle
   const hasPassed = (date: string, time: string | null): boolean => `${date} ${time}` <= `${today} ${localTime(now)}`;
 
   function setDueDate(date: string | null): void {
-    // A reminder on the due date follows it.
-    form.set({ dueOn: date, ...(date && remindOn && remindOn === dueOn && { remindOn: date }) });
+    // The repeat, and a reminder on the due date, follow it.
+    form.set({ dueOn: date, rrule: rrule && followDate(rrule, dueOn ?? today, date ?? today), ...(date && remindOn && remindOn === dueOn && { remindOn: date }) });
   }
 
   function setReminded(on: boolean): void {

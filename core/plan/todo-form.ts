@@ -1,5 +1,5 @@
 import { toInstant, toIso, toLocal } from '../time';
-import { todoModel, type Priority, type Todo, type TodoDraft } from './todo';
+import { MAX_TODO_TITLE, todoModel, type Priority, type Todo, type TodoDraft } from './todo';
 import { dueFor, MORNING } from './todo-schedule';
 
 /** A to-do as its form holds it: dates and times on the phone's clock. */
@@ -50,4 +50,10 @@ export function draftFromLink(json: string | undefined): Partial<TodoDraft> {
   } catch {
     return {};
   }
+}
+
+/** Text too long for a title is shortened, and kept whole in the notes. */
+export function todoFromText(text: string): TodoDraft {
+  if (text.length <= MAX_TODO_TITLE) return { title: text };
+  return { title: `${text.slice(0, MAX_TODO_TITLE - 1).replace(/[\ud800-\udbff]$/, '')}…`, notes: text };
 }

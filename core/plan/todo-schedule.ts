@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, shiftDate, toInstant, toIso, toLocal } from '../time';
 import { nextDate } from './recurrence';
+import { ruleParts, ruleText } from './recurrence-rule';
 import type { Todo, TodoDraft, TodoTiming } from './todo';
 
 /** When a to-do is due, and how repeating and snoozing move it. Steps are calendar days, never 24 hours. */
@@ -35,20 +36,19 @@ function movedTo(timing: TodoTiming, date: string, today: string, zone: string):
 
 /** Counted from completion, "monthly on the 5th" means a month later. Several chosen weekdays still hold. */
 function countedFrom(rule: string, date: string): string {
-  if (/FREQ=(DAILY|WEEKLY)/.test(rule) && /BYDAY=[^;]*,/.test(rule)) return rule;
-  const parts = rule.split(';').filter((part) => !part.startsWith('BY'));
+  const { FREQ, INTERVAL, UNTIL, BYDAY } = ruleParts(rule);
+  const plain = { FREQ, INTERVAL, UNTIL };
+  if (FREQ === 'DAILY' || FREQ === 'WEEKLY') return BYDAY?.includes(',') ? rule : ruleText(plain);
   const day = Number(date.slice(8));
-  if (day > 28 && /FREQ=(MONTHLY|YEARLY)/.test(rule)) {
-    if (rule.includes('FREQ=YEARLY')) parts.push(`BYMONTH=${Number(date.slice(5, 7))}`);
-    parts.push(`BYMONTHDAY=${[28, 29, 30, 31].filter((other) => other <= day).join()}`, 'BYSETPOS=-1');
-  }
-  return parts.join(';');
+  // The last of these that a month has, so that a short month is not skipped.
+  const BYMONTHDAY = [...[28, 29, 30].filter((earlier) => earlier < day), day].join();
+  return ruleText({ ...plain, BYMONTH: FREQ === 'YEARLY' ? date.slice(5, 7) : undefined, BYMONTHDAY, BYSETPOS: '-1' });
 }
 
 /** What follows a repeating to-do that is completed now, unless its series has ended. */
 export function nextRepeat(todo: Omit<Todo, 'id' | 'updatedAt' | 'userId'>, now: number, zone: string): TodoDraft | undefined {
   const { title, notes, priority, rrule, repeatFrom } = todo;
-  const left = Number(rrule?.match(/COUNT=(\d+)/)?.[1] ?? Infinity);
+  const left = Number((rrule && ruleParts(rrule).COUNT) ?? Infinity);
   if (!rrule || left <= 1) return undefined;
   const timing = todo.snoozedFrom ?? todo;
   const today = toLocal(now, zone).date;

@@ -4,6 +4,7 @@ import { NEVER } from '../models/lookup';
 import { defineModel, type DraftOf, type RecordOf } from '../models/model';
 import { recurrenceRule } from './recurrence';
 
+export const MAX_TODO_TITLE = 100;
 export const PRIORITIES = ['low', 'med', 'high'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 export const REPEAT_FROM = ['due', 'completion'] as const;
@@ -33,7 +34,7 @@ export const todoModel = defineModel({
   scope: 'own',
   fields: z
     .object({
-      title: text(100),
+      title: text(MAX_TODO_TITLE),
       notes: optionalText(10_000).default(''),
       ...timing.shape,
       priority: z.enum(PRIORITIES).default('med'),
