@@ -7,5 +7,7 @@ import { useMemoRecord } from '@/src/store/plan/memos';
 
 export function MemoScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   const query = useMemoRecord(route.params.id);
-  return <Loaded query={query}>{(memo) => (memo ? <MemoEditor key={memo.id} memo={memo} /> : <PlanRecordGone />)}</Loaded>;
+  return (
+    <Loaded query={query}>{(memo) => (memo ? <MemoEditor key={memo.id} memo={memo} /> : <PlanRecordGone />)}</Loaded>
+  );
 }

@@ -10,7 +10,13 @@ export function NewMemoScreen(): ReactElement {
   return (
     <FormScreen form={form}>
       <TextField {...form.field('title')} label={t('memos.title')} autoFocus />
-      <TextField {...form.field('items')} label={t('memos.items')} hint={t('memos.itemsHint')} multiline numberOfLines={8} />
+      <TextField
+        {...form.field('items')}
+        label={t('memos.items')}
+        hint={t('memos.itemsHint')}
+        multiline
+        numberOfLines={8}
+      />
     </FormScreen>
   );
 }

@@ -16,7 +16,14 @@ export function PlanTab({ route }: StaticScreenProps<{ view?: (typeof VIEWS)[num
   const navigation = useNavigation();
   const view = VIEWS.find((name) => name === route.params?.view) ?? 'calendar';
   return (
-    <TabScreen fixed title={t('common.tabs.plan')} subtitle={t('plan.subtitle')} actions={<IconButton icon="search" label={t('plan.search.title')} onPress={() => navigation.navigate('PlanSearch')} />}>
+    <TabScreen
+      fixed
+      title={t('common.tabs.plan')}
+      subtitle={t('plan.subtitle')}
+      actions={
+        <IconButton icon="search" label={t('plan.search.title')} onPress={() => navigation.navigate('PlanSearch')} />
+      }
+    >
       <View style={styles.switcher}>
         <Segmented
           label={t('plan.views')}

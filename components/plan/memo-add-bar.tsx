@@ -24,7 +24,8 @@ export function MemoAddBar({ memoId, onAdd }: { memoId: string; onAdd(): void })
   }
 
   // A one-line input would join pasted lines. In this one a new line break, typed or pasted, adds what is there.
-  const change = (next: string): void => (next.split('\n').length > text.split('\n').length ? add(next) : setText(next));
+  const change = (next: string): void =>
+    next.split('\n').length > text.split('\n').length ? add(next) : setText(next);
 
   return (
     <Column style={styles.bar}>

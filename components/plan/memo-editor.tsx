@@ -50,12 +50,18 @@ export function MemoEditor({ memo }: { memo: Memo }): ReactElement {
             activeItemScale={1.02}
             dragActivationDelay={0}
             scrollableRef={scroller}
-            renderItem={({ item, index }) => <MemoItemRow memoId={id} item={item} index={index} isLast={index === items.length - 1} />}
+            renderItem={({ item, index }) => (
+              <MemoItemRow memoId={id} item={item} index={index} isLast={index === items.length - 1} />
+            )}
             onDragEnd={({ key, toIndex }) => void attempt(() => moveItem(id, key, toIndex))}
           />
         )}
         {items.length > size && (
-          <Button kind="quiet" title={t('memos.showRest', { count: items.length - size })} onPress={() => setSize(size + PAGE)} />
+          <Button
+            kind="quiet"
+            title={t('memos.showRest', { count: items.length - size })}
+            onPress={() => setSize(size + PAGE)}
+          />
         )}
       </Animated.ScrollView>
     </KeyboardAvoidingView>
@@ -64,6 +70,6 @@ export function MemoEditor({ memo }: { memo: Memo }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
- // The last row can scroll clear of the undo toast.
- list: { gap: space.md, paddingHorizontal: space.md, paddingBottom: 2 * space.xl + space.sm },
+  // The last row can scroll clear of the undo toast.
+  list: { gap: space.md, paddingHorizontal: space.md, paddingBottom: 2 * space.xl + space.sm },
 });

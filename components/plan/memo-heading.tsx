@@ -35,7 +35,12 @@ export function MemoHeading({ memo }: { memo: Memo }): ReactElement {
   return (
     <Column gap="xs" style={styles.heading}>
       <Row gap="none">
-        <MemoText label={t('memos.title')} saved={title} save={(typed) => changeMemo(id, { title: typed })} style={styles.title} />
+        <MemoText
+          label={t('memos.title')}
+          saved={title}
+          save={(typed) => changeMemo(id, { title: typed })}
+          style={styles.title}
+        />
         <IconButton
           icon={pinned ? 'pin' : 'pin-outline'}
           tone={pinned ? 'accent' : 'muted'}
@@ -60,5 +65,11 @@ export function MemoHeading({ memo }: { memo: Memo }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.md, paddingTop: space.sm },
-  title: { ...typography.heading, paddingHorizontal: 0, paddingVertical: space.sm, borderWidth: 0, backgroundColor: colors.background },
+  title: {
+    ...typography.heading,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+    borderWidth: 0,
+    backgroundColor: colors.background,
+  },
 });

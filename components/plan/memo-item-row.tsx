@@ -36,7 +36,13 @@ export function MemoItemRow({ memoId, item, index, isLast }: Props): ReactElemen
 
   return (
     <Row gap="none" style={styles.row}>
-      <Press role="checkbox" label={text} aria-checked={checked} onPress={() => changeItem(memoId, id, { checked: !checked })} style={styles.square}>
+      <Press
+        role="checkbox"
+        label={text}
+        aria-checked={checked}
+        onPress={() => changeItem(memoId, id, { checked: !checked })}
+        style={styles.square}
+      >
         <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} tone={checked ? 'success' : 'accent'} />
       </Press>
       {editing ? (

@@ -14,7 +14,9 @@ function MemoCard({ memo: { id, title, items, pinned } }: { memo: Memo }): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const left = items.filter((item) => !item.checked);
-  const count = items.length ? t('memos.checked', { done: items.length - left.length, total: items.length }) : t('memos.empty');
+  const count = items.length
+    ? t('memos.checked', { done: items.length - left.length, total: items.length })
+    : t('memos.empty');
   return (
     <Card
       label={[title, ...(pinned ? [t('memos.pinned')] : []), count].join(', ')}
@@ -47,7 +49,11 @@ export function MemoView(): ReactElement {
   const navigation = useNavigation();
   const [size, setSize] = useState(PAGE);
   const list = useMemoList(size);
-  const create = { title: t('memos.new'), icon: 'add-circle-outline', onPress: () => navigation.navigate('NewMemo') } as const;
+  const create = {
+    title: t('memos.new'),
+    icon: 'add-circle-outline',
+    onPress: () => navigation.navigate('NewMemo'),
+  } as const;
   return (
     <Loaded query={list}>
       {({ memos, hasMore }) => (
@@ -58,7 +64,14 @@ export function MemoView(): ReactElement {
           contentContainerStyle={[screenPadding, styles.list]}
           onEndReached={() => hasMore && setSize(memos.length + PAGE)}
           ListHeaderComponent={memos.length ? <Button {...create} /> : null}
-          ListEmptyComponent={<EmptyState icon="list-outline" title={t('memos.emptyTitle')} message={t('memos.emptyHint')} action={create} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="list-outline"
+              title={t('memos.emptyTitle')}
+              message={t('memos.emptyHint')}
+              action={create}
+            />
+          }
         />
       )}
     </Loaded>

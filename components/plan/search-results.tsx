@@ -34,7 +34,12 @@ function Group<Item extends { id: string }>({ name, found, onMore, children }: G
           </Fragment>
         ))}
         {found.hasMore && (
-          <Button kind="quiet" title={t('plan.search.more')} label={t('plan.search.moreOf', { section })} onPress={() => onMore(name)} />
+          <Button
+            kind="quiet"
+            title={t('plan.search.more')}
+            label={t('plan.search.moreOf', { section })}
+            onPress={() => onMore(name)}
+          />
         )}
       </Card>
     </Section>
@@ -57,24 +62,40 @@ export function SearchResults({ search }: { search: string }): ReactElement {
   return (
     <Loaded query={results}>
       {(found) => {
-        if (!found) return <EmptyState icon="search" title={t('plan.search.startTitle')} message={t('plan.search.startHint')} />;
+        if (!found)
+          return <EmptyState icon="search" title={t('plan.search.startTitle')} message={t('plan.search.startHint')} />;
         if (Object.values(found).every(({ items }) => items.length === 0))
           return <EmptyState icon="search" title={t('plan.search.noneTitle')} message={t('plan.search.noneHint')} />;
         return (
           <>
             <Group name="todos" found={found.todos} onMore={more}>
               {(todo) => (
-                <TodoRow todo={todo} now={now} onPress={() => navigation.navigate('Todo', { id: todo.id })} onToggle={() => toggleTodo(todo)} />
+                <TodoRow
+                  todo={todo}
+                  now={now}
+                  onPress={() => navigation.navigate('Todo', { id: todo.id })}
+                  onToggle={() => toggleTodo(todo)}
+                />
               )}
             </Group>
             <Group name="events" found={found.events} onMore={more}>
               {(event) => (
-                <ListRow icon="calendar-outline" title={event.title} subtitle={describe(event)} onPress={() => navigation.navigate('Event', { id: event.id })} />
+                <ListRow
+                  icon="calendar-outline"
+                  title={event.title}
+                  subtitle={describe(event)}
+                  onPress={() => navigation.navigate('Event', { id: event.id })}
+                />
               )}
             </Group>
             <Group name="memos" found={found.memos} onMore={more}>
               {(memo) => (
-                <ListRow icon="list-outline" title={memo.title} subtitle={matchingItem(memo, search)} onPress={() => navigation.navigate('Memo', { id: memo.id })} />
+                <ListRow
+                  icon="list-outline"
+                  title={memo.title}
+                  subtitle={matchingItem(memo, search)}
+                  onPress={() => navigation.navigate('Memo', { id: memo.id })}
+                />
               )}
             </Group>
           </>

@@ -25,7 +25,11 @@ export function TodaysTodos(): ReactElement {
         {({ todos, more }) =>
           todos.length === 0 ? (
             <Card list>
-              <ListRow title={t('todos.home.empty')} subtitle={t('todos.home.emptyHint')} onPress={() => navigation.navigate('Todo')} />
+              <ListRow
+                title={t('todos.home.empty')}
+                subtitle={t('todos.home.emptyHint')}
+                onPress={() => navigation.navigate('Todo')}
+              />
             </Card>
           ) : (
             <Card list style={styles.rows}>

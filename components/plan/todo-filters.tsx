@@ -6,7 +6,13 @@ import { ask } from '@/src/store/feedback';
 import { PERIODS, type TodoFilter } from '@/src/store/plan/todo-sections';
 import { Chip, ChipChoice, Row } from '../ui';
 
-export function TodoFilters({ value, onChange }: { value: TodoFilter; onChange(filter: TodoFilter): void }): ReactElement {
+export function TodoFilters({
+  value,
+  onChange,
+}: {
+  value: TodoFilter;
+  onChange(filter: TodoFilter): void;
+}): ReactElement {
   const { t } = useTranslation();
 
   async function choosePriority(): Promise<void> {

@@ -42,7 +42,12 @@ export function TodoForm({ id, todo }: { id?: string; todo: Partial<TodoDraft> }
       <TodoTimingFields form={form} />
       <TextField {...form.field('notes')} label={t('todos.form.notes')} multiline />
       {!!id && (
-        <Button kind="danger" icon="trash-outline" title={t('todos.form.delete')} onPress={() => deleteTodo(id).then(form.finish)} />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          title={t('todos.form.delete')}
+          onPress={() => deleteTodo(id).then(form.finish)}
+        />
       )}
     </FormScreen>
   );

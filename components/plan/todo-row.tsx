@@ -23,12 +23,18 @@ export function TodoRow({ todo, now, onPress, onToggle, onMenu }: Props): ReactE
   const { title, priority, progress } = todo;
   const isDone = todo.status === 'done';
   const late = isOverdue(todo, now, localDate(now));
-  const when = isDone ? t('todos.doneLine', { when: formatDayAndTime(todo.completedAt ?? todo.updatedAt) }) : dueText(todo);
+  const when = isDone
+    ? t('todos.doneLine', { when: formatDayAndTime(todo.completedAt ?? todo.updatedAt) })
+    : dueText(todo);
   const spoken = [title, t(`todos.sections.${late ? 'overdue' : todo.status}`), ...(isDone ? [] : todoDetails(todo))];
   return (
     <Row gap="none" style={styles.row}>
       <Press role="checkbox" label={title} aria-checked={isDone} onPress={onToggle} style={styles.tick}>
-        <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size={26} tone={isDone ? 'success' : RING[priority]} />
+        <Icon
+          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          tone={isDone ? 'success' : RING[priority]}
+        />
       </Press>
       <Press label={spoken.join(', ')} onPress={onPress} style={styles.body}>
         <Text variant="strong" tone={isDone ? 'muted' : 'text'} numberOfLines={2} style={isDone && styles.struck}>
@@ -60,7 +66,9 @@ export function TodoRow({ todo, now, onPress, onToggle, onMenu }: Props): ReactE
           </Row>
         )}
       </Press>
-      {onMenu && <IconButton icon="ellipsis-vertical" tone="muted" label={t('todos.actionsFor', { title })} onPress={onMenu} />}
+      {onMenu && (
+        <IconButton icon="ellipsis-vertical" tone="muted" label={t('todos.actionsFor', { title })} onPress={onMenu} />
+      )}
     </Row>
   );
 }

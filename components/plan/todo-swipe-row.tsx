@@ -94,7 +94,13 @@ export function TodoSwipeRow({ todo, now, setScrollEnabled }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  frame: { marginBottom: space.sm, borderRadius: radius.md, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
+  frame: {
+    marginBottom: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
   behind: { flex: 1, flexDirection: 'row' },
   side: { paddingHorizontal: space.md },
   completes: { backgroundColor: colors.successSoft },

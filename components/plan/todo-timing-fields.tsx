@@ -21,7 +21,11 @@ export function TodoTimingFields({ form }: { form: Form<TodoValues> }): ReactEle
 
   function setDueDate(date: string | null): void {
     // The repeat, and a reminder on the due date, follow it.
-    form.set({ dueOn: date, rrule: rrule && followDate(rrule, dueOn ?? today, date ?? today), ...(date && remindOn && remindOn === dueOn && { remindOn: date }) });
+    form.set({
+      dueOn: date,
+      rrule: rrule && followDate(rrule, dueOn ?? today, date ?? today),
+      ...(date && remindOn && remindOn === dueOn && { remindOn: date }),
+    });
   }
 
   function setReminded(on: boolean): void {
@@ -75,7 +79,12 @@ export function TodoTimingFields({ form }: { form: Form<TodoValues> }): ReactEle
         </Field>
       )}
       <Column gap="xs">
-        <SwitchRow icon="notifications-outline" title={t('todos.form.remind')} value={!!remindOn} onChange={setReminded} />
+        <SwitchRow
+          icon="notifications-outline"
+          title={t('todos.form.remind')}
+          value={!!remindOn}
+          onChange={setReminded}
+        />
         {!!remindOn && (
           <Row>
             <Column grow>

@@ -10,8 +10,15 @@ export interface QuickTodo {
   words: Partial<Record<QuickPart, string>>;
 }
 
-const PRIORITY = /(?:\bwith\s+)?\b(?:(high|top|medium|normal|low)[\s-]+priority|priority:?\s+(high|medium|normal|low))\b/i;
-const PRIORITY_WORDS: Record<string, Priority> = { high: 'high', top: 'high', medium: 'med', normal: 'med', low: 'low' };
+const PRIORITY =
+  /(?:\bwith\s+)?\b(?:(high|top|medium|normal|low)[\s-]+priority|priority:?\s+(high|medium|normal|low))\b/i;
+const PRIORITY_WORDS: Record<string, Priority> = {
+  high: 'high',
+  top: 'high',
+  medium: 'med',
+  normal: 'med',
+  low: 'low',
+};
 
 function joined(before: string, after: string): string {
   return `${before.replace(/[\s,]+$/, '')} ${after.replace(/^[\s,]+/, '')}`.trim();

@@ -46,14 +46,20 @@ function countedFrom(rule: string, date: string): string {
 }
 
 /** What follows a repeating to-do that is completed now, unless its series has ended. */
-export function nextRepeat(todo: Omit<Todo, 'id' | 'updatedAt' | 'userId'>, now: number, zone: string): TodoDraft | undefined {
+export function nextRepeat(
+  todo: Omit<Todo, 'id' | 'updatedAt' | 'userId'>,
+  now: number,
+  zone: string,
+): TodoDraft | undefined {
   const { title, notes, priority, rrule, repeatFrom } = todo;
   const left = Number((rrule && ruleParts(rrule).COUNT) ?? Infinity);
   if (!rrule || left <= 1) return undefined;
   const timing = todo.snoozedFrom ?? todo;
   const today = toLocal(now, zone).date;
   const due = repeatFrom === 'due' ? dueDateOf(timing, zone) : null;
-  const date = due ? nextDate(rrule, due, due) : nextDate(repeatFrom === 'due' ? rrule : countedFrom(rrule, today), today, today);
+  const date = due
+    ? nextDate(rrule, due, due)
+    : nextDate(repeatFrom === 'due' ? rrule : countedFrom(rrule, today), today, today);
   if (!date) return undefined;
   const rest = rrule.replace(/COUNT=\d+/, `COUNT=${left - 1}`);
   return { title, notes, priority, repeatFrom, rrule: rest, ...movedTo(timing, date, today, zone) };

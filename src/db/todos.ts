@@ -27,10 +27,18 @@ function matching(status: TodoStatus, { since, before, dated, priority }: TodoQu
   if (since)
     conditions.push([`span_from >= ? AND span_from >= ${OWN_EDGE}`, bounds(since)[0] ?? '', since.instant, since.date]);
   if (before)
-    conditions.push([`span_from < ? AND span_from < ${OWN_EDGE}`, bounds(before)[1] ?? '', before.instant, before.date]);
+    conditions.push([
+      `span_from < ? AND span_from < ${OWN_EDGE}`,
+      bounds(before)[1] ?? '',
+      before.instant,
+      before.date,
+    ]);
   else if (dated) conditions.push(['span_from < ?', NEVER]);
   if (priority) conditions.push(['substr(span_from, -1) = ?', PRIORITY_RANK[priority]]);
-  return [`${LIVING} AND ${conditions.map(([sql]) => sql).join(' AND ')}`, conditions.flatMap(([, ...values]) => values)];
+  return [
+    `${LIVING} AND ${conditions.map(([sql]) => sql).join(' AND ')}`,
+    conditions.flatMap(([, ...values]) => values),
+  ];
 }
 
 export async function countTodos(sql: Sql, query: TodoQuery): Promise<number> {

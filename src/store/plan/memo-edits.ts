@@ -13,7 +13,9 @@ export function reviseItems(store: LocalRecords, id: string, change: (items: Mem
 }
 
 export function patchItems(store: LocalRecords, id: string, itemIds: string[], patch: Partial<NewItem>): Promise<Memo> {
-  return reviseItems(store, id, (items) => items.map((item) => (itemIds.includes(item.id) ? { ...item, ...patch } : item)));
+  return reviseItems(store, id, (items) =>
+    items.map((item) => (itemIds.includes(item.id) ? { ...item, ...patch } : item)),
+  );
 }
 
 export async function insertMemo(store: LocalRecords, title: string, added: NewItem[]): Promise<MemoEdit> {

@@ -15,7 +15,8 @@ export const useMemoRecord = liveQuery([memoModel], (id: string) => records().ge
 
 /** Pinned first, then the latest changed. */
 export const useMemoList = liveQuery([memoModel], async (size: number) => {
-  const page = (group: string): Promise<Memo[]> => records().find(memoModel, { group, descending: true, limit: size + 1 });
+  const page = (group: string): Promise<Memo[]> =>
+    records().find(memoModel, { group, descending: true, limit: size + 1 });
   const memos = (await Promise.all([page('pinned'), page('other')])).flat();
   return { memos: memos.slice(0, size), hasMore: memos.length > size };
 });

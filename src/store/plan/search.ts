@@ -27,15 +27,18 @@ async function searchTodos(search: string, limit: number): Promise<Todo[]> {
   return todos;
 }
 
-export const usePlanSearch = liveQuery([todoModel, eventModel, memoModel], async (search: string, sizes: SearchSizes) => {
-  if (!search) return undefined;
-  const [todos, events, memos] = await Promise.all([
-    searchTodos(search, sizes.todos + 1),
-    records().find(eventModel, { search, descending: true, limit: sizes.events + 1 }),
-    records().find(memoModel, { search, descending: true, limit: sizes.memos + 1 }),
-  ]);
-  return { todos: cut(todos, sizes.todos), events: cut(events, sizes.events), memos: cut(memos, sizes.memos) };
-});
+export const usePlanSearch = liveQuery(
+  [todoModel, eventModel, memoModel],
+  async (search: string, sizes: SearchSizes) => {
+    if (!search) return undefined;
+    const [todos, events, memos] = await Promise.all([
+      searchTodos(search, sizes.todos + 1),
+      records().find(eventModel, { search, descending: true, limit: sizes.events + 1 }),
+      records().find(memoModel, { search, descending: true, limit: sizes.memos + 1 }),
+    ]);
+    return { todos: cut(todos, sizes.todos), events: cut(events, sizes.events), memos: cut(memos, sizes.memos) };
+  },
+);
 
 /** The item that shows why a memo was found. */
 export function matchingItem(memo: Memo, search: string): string | undefined {

@@ -49,7 +49,10 @@ function sectionQueries(period: TodoFilter['period'] | 'home', now: number, zone
 /** The index holds due times in UTC, so a page is put in the order of the phone's days, with times first. */
 function inLocalOrder(todos: Todo[], zone: string): Todo[] {
   return todos
-    .map((todo) => ({ todo, key: todo.dueAt ? `${toLocal(todo.dueAt, zone).date} ${todo.dueAt}` : `${todo.dueOn ?? 'z'}z` }))
+    .map((todo) => ({
+      todo,
+      key: todo.dueAt ? `${toLocal(todo.dueAt, zone).date} ${todo.dueAt}` : `${todo.dueOn ?? 'z'}z`,
+    }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ todo }) => todo);
 }

@@ -34,7 +34,9 @@ export async function toggleTodo({ id, status, title }: Todo): Promise<void> {
 
 export async function snoozeTodo(id: string, until: Snooze): Promise<void> {
   const zone = phoneZone();
-  const { todo, undo } = await reviseTodo(records(), id, zone, (current) => snoozed(current, until, account().now(), zone));
+  const { todo, undo } = await reviseTodo(records(), id, zone, (current) =>
+    snoozed(current, until, account().now(), zone),
+  );
   offerUndo(t('todos.snoozed', { when: todo.reminderAt && formatDayAndTime(todo.reminderAt) }), undo);
 }
 
