@@ -9,6 +9,8 @@ import { openSqlite } from './db/database';
 import { WEB_ROOT } from './paths';
 import { createServices } from './services';
 import { readSettings } from './settings';
+import { createQuoteSource } from './tools/quote-source';
+import { createWeatherSource } from './tools/weather-source';
 import { answer } from './voice/assistant';
 import { Transcriber } from './voice/speech/transcriber';
 
@@ -27,6 +29,8 @@ async function serve(): Promise<void> {
     sendCode: createMailer(settings),
     transcriber,
     assistant: answer,
+    weather: createWeatherSource(settings),
+    quotes: createQuoteSource(settings),
     now: Date.now,
   });
   const api = createApi(services);

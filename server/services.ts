@@ -6,6 +6,7 @@ import type { Settings } from './settings';
 import { Hints } from './sync/hints';
 import { RecordReader } from './sync/record-reader';
 import { RecordWriter } from './sync/record-writer';
+import type { QuoteSource, WeatherSource } from './tools/sources';
 import type { Assistant } from './voice/skill';
 import type { Transcriber } from './voice/speech/transcriber';
 
@@ -17,6 +18,8 @@ export interface Surroundings {
   sendCode: SendCode;
   transcriber: Transcriber;
   assistant: Assistant;
+  weather: WeatherSource;
+  quotes: QuoteSource;
   now: () => number;
 }
 

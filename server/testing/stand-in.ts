@@ -9,8 +9,11 @@ import { Refusal } from '../http/errors';
 import { WEB_ROOT } from '../paths';
 import { createServices, type Services } from '../services';
 import { readSettings } from '../settings';
+import { createQuoteSource } from '../tools/quote-source';
+import { createWeatherSource } from '../tools/weather-source';
 import { answer } from '../voice/assistant';
 import { Transcriber } from '../voice/speech/transcriber';
+import { sampleQuotes, sampleWeather } from './sample-sources';
 
 /** What a test may change while the stand-in runs. None of it exists in a normal start. */
 export interface Switches {
@@ -71,6 +74,8 @@ export async function startStandIn(
     sendCode: async (email, code) => void codes.set(email, code),
     transcriber: new Transcriber(settings.SPEECH_MODEL),
     assistant: async (turn) => switches.cannedVoice ?? answer(turn),
+    weather: settings.WEATHER_URL ? createWeatherSource(settings) : sampleWeather,
+    quotes: settings.QUOTES_URL ? createQuoteSource(settings) : sampleQuotes,
     now: () => Date.now() + switches.clockOffsetMs,
   });
   const api = createApi(services);
