@@ -1,3 +1,4 @@
+import { classify } from './classifier';
 import { afterSlip, digitsOf } from './language/corrections';
 import { repairNearMisses } from './language/near-misses';
 import { isIdleTalk, tidy } from './language/tidy';
@@ -11,6 +12,8 @@ export interface Request {
 }
 
 const MAX_REQUESTS = 4;
+const LEAST_CHANCE = 0.1;
+const LEAST_CHANCE_TO_ACT = 0.4;
 const JOINT = /,? (?:and then|and also|and|then) |[,;.] (?=[a-z])/gi;
 
 export const skillFor = (intent: string): Skill | undefined => SKILLS.find((skill) => skill.intent === intent);
@@ -66,6 +69,13 @@ export function parse(heard: Heard, nearMisses: boolean): Request[] | undefined 
   return repaired === heard.text ? undefined : parse(rehear(heard, repaired), false);
 }
 
+/** The classifier routes the rest. A skill that acts is taken only on a fair chance and one of its own words. */
 export function guess(heard: Heard): Request {
+  if (!heard.words || isIdleTalk(heard.words)) return { skill: other, heard };
+  for (const { intent, chance } of classify(heard.said)) {
+    const skill = skillFor(intent);
+    if (!skill || chance < LEAST_CHANCE) break;
+    if (!skill.cue || (chance >= LEAST_CHANCE_TO_ACT && skill.cue.test(heard.words))) return { skill, heard };
+  }
   return { skill: other, heard };
 }

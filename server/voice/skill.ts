@@ -49,7 +49,7 @@ export interface Skill<I extends Intent = Intent> {
   intent: I;
   /** The grammar: true when the words are certainly this request. */
   claims?(heard: Heard): boolean;
-  /** Words without which the classifier's guess is not taken. A skill that acts and has none is never guessed. */
+  /** Words without which the classifier's guess is not taken. Every acting intent that it is trained on needs them. */
   cue?: RegExp;
   respond(heard: Heard): Outcome<I> | Promise<Outcome<I>>;
 }
