@@ -31,6 +31,8 @@ export const deviceModel = defineModel({
     keypadUnit: z.enum(['cm', 'in']).nullable().default(null),
     /** The user's number on a shared scale. */
     scaleUser: integerBetween(0, 254).nullable().default(null),
+    /** The consent code that some scales show for that user. */
+    scalePin: integerBetween(0, 9999).nullable().default(null),
   }),
   check: ({ minCm, maxCm }) =>
     minCm !== null && maxCm !== null && maxCm - minCm < MIN_TRAVEL_CM

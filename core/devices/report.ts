@@ -51,6 +51,8 @@ export interface DeviceReport extends WorkoutData, SensorData {
   speedRange?: Range & { step: number };
   resistanceRange?: Range;
   powered?: boolean;
+  /** The user number of a scale's last reading. */
+  scaleUser?: number;
   trouble?: Trouble;
 }
 

@@ -10,7 +10,7 @@ export const SPEED_STEP_KMH = 0.5;
 const NUDGE_CM = 5;
 
 export type DeviceSettings = Pick<Device, 'type' | 'presets' | 'minCm' | 'maxCm' | 'correctionCm'> &
-  Partial<Pick<Device, 'keypadUnit' | 'scaleUser'>>;
+  Partial<Pick<Device, 'keypadUnit' | 'scaleUser' | 'scalePin'>>;
 
 /** Stop is not here: no rule applies to it. */
 export interface Wish {

@@ -9,6 +9,8 @@ import type { Link } from './transport';
 export const OFFER_LIFE_MS = 20_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
+/** A scale or a thermometer is awake only briefly. */
+const SENSOR_RETRY_MS = 8000;
 
 export interface DeviceStatus {
   state: 'connecting' | 'connected' | 'offline';
@@ -88,7 +90,7 @@ export class Connection {
     } catch (error) {
       // A second stop took this one's place in the queue.
       if (error instanceof Cancelled) return !!channel?.isOpen;
-      if (channel?.isOpen) this.update({ trouble: 'stopUnconfirmed' });
+      if (channel?.isOpen && this.status.report.moving) this.update({ trouble: 'stopUnconfirmed' });
       return false;
     }
   }
@@ -161,7 +163,8 @@ export class Connection {
     const lostInMotion = !this.closed && (this.status.lostInMotion || this.status.report.moving);
     this.publish({ state: 'offline', report: {}, lostInMotion });
     if (this.closed) return;
-    const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
+    const longest = this.options.settings().type === 'sensor' ? SENSOR_RETRY_MS : LONGEST_RETRY_MS;
+    const delay = Math.min(longest, FIRST_RETRY_MS * 2 ** this.failures++);
     this.retry = setTimeout(() => void this.connect(), delay);
   }
 
