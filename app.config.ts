@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const BACKGROUND = '#121212';
 const APP_ID = 'org.smartoffice.assistant';
+const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Smart Office',
@@ -46,11 +48,17 @@ const config: ExpoConfig = {
         bluetoothAlwaysPermission: 'Smart Office controls your desk and other equipment over Bluetooth.',
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     'expo-sqlite',
     'expo-localization',
     '@react-native-community/datetimepicker',
   ],
+  extra: { hasMapsKey: Boolean(MAPS_KEY) },
   experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
 };
 
-export default config;
+// expo-notifications adds the push entitlement. Local reminders do not need it, and a free Apple account cannot sign it.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});

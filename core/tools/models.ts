@@ -61,7 +61,7 @@ export const watchSymbolModel = defineModel({
 export const clockZoneModel = defineModel({
   resource: 'clock-zones',
   scope: 'own',
-  fields: z.object({ tz: timeZone }),
+  fields: z.object({ tz: timeZone, city: optionalText(100).optional() }),
   naturalId: ({ tz }) => tz.replaceAll('/', '~'),
   lookup: ({ tz }) => ({ from: tz }),
 });

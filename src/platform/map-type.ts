@@ -1,0 +1,5 @@
+export interface PlaceMapProps {
+  lat: number;
+  lon: number;
+  label: string;
+}
