@@ -3,13 +3,15 @@ import { clockTime, instant, integerBetween, weekdays } from '../models/fields';
 import { defineModel, type DraftOf, type RecordOf } from '../models/model';
 
 export const HEALTH_REMINDER_ID = 'settings';
+export const SIT_EVERY = { min: 15, max: 120 };
+export const WATER_EVERY = { min: 30, max: 240 };
 
 export const healthReminderModel = defineModel({
   resource: 'health-reminders',
   scope: 'own',
   fields: z.object({
-    sitEvery: integerBetween(15, 120).default(45),
-    waterEvery: integerBetween(30, 240).default(60),
+    sitEvery: integerBetween(SIT_EVERY.min, SIT_EVERY.max).default(45),
+    waterEvery: integerBetween(WATER_EVERY.min, WATER_EVERY.max).default(60),
     activeFrom: clockTime.default('09:00'),
     activeTo: clockTime.default('18:00'),
     sitOn: z.boolean().default(false),

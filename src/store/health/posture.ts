@@ -1,8 +1,9 @@
 import type { Device } from '@/core/devices/models';
 import { lapseOf, postureMarkModel, type Posture, type PostureMark } from '@/core/health/posture';
 import { followDesk, type DeskTrack } from '@/core/health/posture-desk';
-import { spanAt, spansOf, type PostureSpan } from '@/core/health/posture-timeline';
-import { DAY_MS, toIso } from '@/core/time';
+import { clipSpans, spanAt, spansOf, type PostureSpan } from '@/core/health/posture-timeline';
+import { healthReminderModel } from '@/core/health/reminder-settings';
+import { DAY_MS, shiftDate, toInstant, toIso, toLocal } from '@/core/time';
 import { readValue, writeValue } from '../../db/local-values';
 import { reportCrash } from '../../platform/crash-reports';
 import { phoneZone } from '../../platform/locale';
@@ -22,14 +23,25 @@ export async function loadSpans(since: number): Promise<PostureSpan[]> {
   return spansOf(await records().find(postureMarkModel, { group: '', since: toIso(since - DAY_MS) }));
 }
 
-export const usePostureSpans = liveQuery([postureMarkModel], loadSpans);
-
 async function currentSpan(): Promise<PostureSpan | undefined> {
   const now = account().now();
   // A mark may sit a millisecond ahead of the clock: see `addMark`.
   const spans = await loadSpans(now);
   return spanAt(spans, Math.max(now, spans.at(-1)?.start ?? now));
 }
+
+/** The argument only renews the query as the minutes pass. */
+export const usePostureToday = liveQuery([postureMarkModel, healthReminderModel], async (_minute: number) => {
+  const [now, zone] = [account().now(), phoneZone()];
+  const { date } = toLocal(now, zone);
+  const { activeFrom, activeTo } = await loadNudgeSettings();
+  const midnight = toInstant(date, '00:00', zone);
+  const hours =
+    activeTo > activeFrom
+      ? { start: toInstant(date, activeFrom, zone), end: toInstant(date, activeTo, zone) }
+      : { start: midnight, end: toInstant(shiftDate(date, 1), '00:00', zone) };
+  return { now, hours, spans: clipSpans(await loadSpans(midnight), midnight, now), current: await currentSpan() };
+});
 
 async function addMark(posture: Posture, deviceId: string | null, lasts = true): Promise<PostureMark> {
   const now = account().now();
