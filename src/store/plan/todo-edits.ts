@@ -1,10 +1,11 @@
+import { recordId } from '@/core/models/fields';
 import { parseFields } from '@/core/models/model';
 import { todoModel, type Todo, type TodoDraft } from '@/core/plan/todo';
 import { nextRepeat } from '@/core/plan/todo-schedule';
 import { toIso } from '@/core/time';
+import type { Sql } from '../../db/database';
 import { RecordGone, type Edit, type LocalRecords } from '../../db/records';
 import { readTodo } from '../../db/todos';
-import { idFor } from '../../utils/id';
 
 export interface TodoEdit {
   todo: Todo;
@@ -14,6 +15,13 @@ export interface TodoEdit {
 }
 
 const edit = (id: string, draft: unknown): Edit => ({ model: todoModel, id, draft });
+
+/** Counts up from the completed one's id, so that two phones completing it make one next repeat between them. */
+async function idAfter(tx: Sql, id: string): Promise<string | undefined> {
+  const [suffix = '', count = 0] = /~(\d{1,9})$/.exec(id) ?? [];
+  const next = `${id.slice(0, id.length - suffix.length)}~${Number(count) + 1}`;
+  return recordId.safeParse(next).success && !(await readTodo(tx, next)) ? next : undefined;
+}
 
 /**
  * Every write to a to-do passes through here, so that however it reaches 100 it gets its completion time and its
@@ -36,9 +44,7 @@ async function write(
     const done = edit(id, { ...fields, completedAt: toIso(now), rrule: null, snoozedFrom: null });
     const next = nextRepeat(fields, now, zone);
     if (!next) return [done];
-    // Two phones that complete the same to-do make one next repeat between them.
-    const sharedId = idFor(`todo-after/${id}`);
-    const nextId = (await readTodo(tx, sharedId)) ? store.context.newId() : sharedId;
+    const nextId = (await idAfter(tx, id)) ?? store.context.newId();
     reverse.push(edit(nextId, null));
     return [done, edit(nextId, next)];
   });
