@@ -7,6 +7,8 @@ export interface Host {
   claim(): Promise<'otherTab' | 'insecure' | undefined>;
   /** False where the system would refuse to talk to this address. */
   allowsAddress(url: string): boolean;
+  /** Clears the address bar, so that the next sign-in lands on Home. */
+  forgetScreen?(): void;
   /** Opens the app's page in the system settings. A browser has none. */
   openSettings?(): Promise<void>;
 }

@@ -28,4 +28,5 @@ export const host: Host = {
   suggestedServerUrl: location.origin,
   claim: async () => (isSecureContext ? (claimed ??= claimTab()) : 'insecure'),
   allowsAddress: () => true,
+  forgetScreen: () => history.replaceState(null, '', '/app/'),
 };

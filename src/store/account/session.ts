@@ -78,6 +78,7 @@ async function open(session: SavedSession): Promise<void> {
     hideToast();
     await forgetSession({ serverUrl, email: ending === 'expired' ? user.email : undefined });
     useSession.setState({ phase: 'starting', account: undefined, user: undefined });
+    host.forgetScreen?.();
     try {
       await db.close();
       if (ending === 'left') await deleteAccountDatabase(session);

@@ -7,6 +7,7 @@ import { phoneLocale, phoneZone } from '../../platform/locale';
 import { describeError } from '../../utils/errors';
 import { account, records } from '../account/current';
 import { liveQuery } from '../live';
+import { knownPlace } from '../tools/place';
 import { present } from './proposals';
 import { hush } from './speech';
 import { beginTurn, useVoice } from './state';
@@ -31,6 +32,7 @@ async function fetchAnswer(transcript: string): Promise<VoiceReply> {
     now: toIso(Date.now()),
     timeZone: phoneZone(),
     locale: phoneLocale(),
+    location: await knownPlace(),
     context,
   };
   return (await api.post<VoiceReply>('/voice', request)).data;
