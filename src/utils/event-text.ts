@@ -68,3 +68,9 @@ export function describeRepeat(rule: string, date: string): string {
     .filter(Boolean)
     .join(' · ');
 }
+
+/** For text that is read on another day than it is written, where "Tomorrow" would be wrong. */
+export function describeFixedStart({ allDay, start }: Span): string {
+  const day = formatDate(start, { weekday: 'short', day: 'numeric', month: 'short' });
+  return allDay ? t('calendar.allDayOn', { days: day }) : t('common.dayAndTime', { day, time: formatTime(start) });
+}
