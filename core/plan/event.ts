@@ -10,7 +10,7 @@ export const MAX_REMINDER_MIN = 40_320;
 export const MAX_TITLE = 100;
 export const MAX_PLACE = 500;
 export const MAX_NOTES = 10_000;
-const MAX_EXCEPTIONS = 3000;
+export const MAX_EXCEPTIONS = 3000;
 
 const bound = z.union([instant, plainDate], 'Enter a date and time with its offset, from 1900 to 2999.');
 
