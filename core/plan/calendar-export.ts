@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, toInstant, toIso, toLocal, weekdayOf, zoneOffset } from '../time';
-import { OWN_UID_SUFFIX } from './calendar-file';
+import { OWN_UID_SUFFIX, REPEAT_FROM_PROPERTY } from './calendar-file';
 import { isPlainDate, type CalendarEvent, type EventDetails } from './event';
 import { spanOn, withUntilAsDate } from './occurrence';
 import { monthlyChoices, weekOfMonth } from './recurrence-pattern';
@@ -82,7 +82,10 @@ function todoLines(todo: Todo, zone: string): string[] {
     ...textLine('SUMMARY', todo.title),
     ...textLine('DESCRIPTION', todo.notes),
     ...(due ? [momentLine('DUE', due)] : []),
-    ...(due && todo.rrule ? [momentLine('DTSTART', due), ruleLine(todo.rrule, due, zone)] : []),
+    ...(due && todo.rrule ? [momentLine('DTSTART', due)] : []),
+    ...(todo.rrule ? [ruleLine(todo.rrule, due ?? todo.updatedAt.slice(0, 10), zone)] : []),
+    ...(todo.repeatFrom === 'completion' ? [`${REPEAT_FROM_PROPERTY}:COMPLETION`] : []),
+    ...(todo.completedAt ? [momentLine('COMPLETED', todo.completedAt)] : []),
     `PRIORITY:${PRIORITY_NUMBERS[todo.priority]}`,
     `STATUS:${STATUS_NAMES[todo.status]}`,
     `PERCENT-COMPLETE:${todo.progress}`,
@@ -97,7 +100,11 @@ function offsetText(offset: number): string {
 /** Describes a zone by this year's clock changes, for readers such as Outlook that do not know it by name. */
 function zoneLines(zone: string, now: number): string[] {
   const observance = (from: number, to: number, lines: string[]): string[] =>
-    block(to > from ? 'DAYLIGHT' : 'STANDARD', [...lines, `TZOFFSETFROM:${offsetText(from)}`, `TZOFFSETTO:${offsetText(to)}`]);
+    block(to > from ? 'DAYLIGHT' : 'STANDARD', [
+      ...lines,
+      `TZOFFSETFROM:${offsetText(from)}`,
+      `TZOFFSETTO:${offsetText(to)}`,
+    ]);
   const yearStart = Date.parse(toIso(now).slice(0, 4));
   const lines: string[] = [];
   for (let day = yearStart; day < yearStart + 365 * DAY_MS; day += DAY_MS) {
@@ -111,11 +118,16 @@ function zoneLines(zone: string, now: number): string[] {
     lines.push(...observance(from, to, [`DTSTART:19700101T${stampOf(time)}00`, `RRULE:${rule}`]));
   }
   const fixed = zoneOffset(now, zone);
-  return block('VTIMEZONE', [`TZID:${zone}`, ...(lines.length ? lines : observance(fixed, fixed, ['DTSTART:19700101T000000']))]);
+  return block('VTIMEZONE', [
+    `TZID:${zone}`,
+    ...(lines.length ? lines : observance(fixed, fixed, ['DTSTART:19700101T000000'])),
+  ]);
 }
 
 export function calendarText(events: CalendarEvent[], todos: Todo[], viewerZone: string, now: number): string {
-  const zones = new Set(events.flatMap(({ rrule, allDay, timeZone }) => (rrule && !allDay ? (timeZone ?? viewerZone) : [])));
+  const zones = new Set(
+    events.flatMap(({ rrule, allDay, timeZone }) => (rrule && !allDay ? (timeZone ?? viewerZone) : [])),
+  );
   zones.delete('UTC');
   const lines = block('VCALENDAR', [
     'VERSION:2.0',

@@ -1,3 +1,4 @@
+import { REPEAT_FROM_PROPERTY } from '@/core/plan/calendar-file';
 import type { TodoDraft } from '@/core/plan/todo';
 import { instantOf } from '@/core/plan/occurrence';
 import { toIso, toLocal } from '@/core/time';
@@ -20,12 +21,16 @@ function progressOf(block: Block): number {
 }
 
 export function readTodo(block: Block, zones: Zones): TodoDraft {
-  const [start, dueMoment] = ['DTSTART', 'DUE'].map((name) => {
+  const [start, dueMoment, completed] = ['DTSTART', 'DUE', 'COMPLETED'].map((name) => {
     const property = block.first(name);
     return property?.value.trim() ? momentOf(property, zones) : undefined;
   });
   const duration = durationMs(block.text('DURATION'));
-  const due = dueMoment ? boundOf(dueMoment) : start && duration !== undefined ? boundAfter(start, duration) : undefined;
+  const due = dueMoment
+    ? boundOf(dueMoment)
+    : start && duration !== undefined
+      ? boundAfter(start, duration)
+      : undefined;
   const hasTime = !!(dueMoment ?? start)?.time;
   const [reminder] = alarmTimes(block, zones, start && msOf(start), due ? instantOf(due, zones.user) : undefined);
   // A to-do repeats on the user's own clock, so its rule ends on a date there.
@@ -39,5 +44,7 @@ export function readTodo(block: Block, zones: Zones): TodoDraft {
     progress: progressOf(block),
     reminderAt: reminder === undefined ? null : toIso(reminder),
     rrule: ruleOf(block, onUserClock),
+    repeatFrom: block.text(REPEAT_FROM_PROPERTY) === 'COMPLETION' ? 'completion' : 'due',
+    completedAt: completed ? toIso(msOf(completed)) : null,
   };
 }

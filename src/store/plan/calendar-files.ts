@@ -25,8 +25,18 @@ export interface ImportPreview {
 /** Leaves out what an .ics file does not carry. */
 function content(record: object): string {
   const { rrule, allDay, timeZone } = record as Partial<CalendarEvent>;
-  const unstamped = { ...record, updatedAt: null, source: null, timeZone: rrule && !allDay ? timeZone : null };
-  return JSON.stringify(Object.entries(unstamped).filter(([name]) => name !== 'userId').sort());
+  const unstamped = {
+    ...record,
+    updatedAt: null,
+    source: null,
+    snoozedFrom: null,
+    timeZone: rrule && !allDay ? timeZone : null,
+  };
+  return JSON.stringify(
+    Object.entries(unstamped)
+      .filter(([name]) => name !== 'userId')
+      .sort(),
+  );
 }
 
 /** Saves nothing. Undefined if the user picks no file. */
@@ -40,7 +50,14 @@ export async function previewCalendarFile(): Promise<ImportPreview | undefined> 
     events: new Map((await records().find(eventModel)).map((event) => [event.id, event])),
     todos: new Map((await records().find(todoModel)).map((todo) => [todo.id, todo])),
   };
-  const preview: ImportPreview = { fileName: file.name, events: [], todos: [], known: 0, differing: [], skipped: data.skipped };
+  const preview: ImportPreview = {
+    fileName: file.name,
+    events: [],
+    todos: [],
+    known: 0,
+    differing: [],
+    skipped: data.skipped,
+  };
   for (const { resource, record } of data.changes) {
     const previous = here[resource].get(record.id);
     if (previous) {
