@@ -28,3 +28,16 @@ export const KIND_RULES = {
 
 export type ReadingKind = keyof typeof KIND_RULES;
 export const READING_KINDS = Object.keys(KIND_RULES) as [ReadingKind, ...ReadingKind[]];
+
+/** Minutes and water add up over a day. Every other kind is averaged. */
+export function addsUp(kind: ReadingKind): boolean {
+  return kind === 'water' || KIND_RULES[kind].units.metric === 'min';
+}
+
+export function unitFor(kind: ReadingKind, system: UnitSystem): Unit {
+  return KIND_RULES[kind].units[system];
+}
+
+export function isReadingKind(name: unknown): name is ReadingKind {
+  return READING_KINDS.includes(name as ReadingKind);
+}

@@ -35,6 +35,7 @@ export const healthReadingModel = defineModel({
     takenAt: instant,
     source: z.enum(['device', 'manual']).default('manual'),
     deviceId: recordId.nullable().default(null),
+    imported: z.boolean().optional(),
   }),
   check: (reading, now) =>
     Date.parse(reading.takenAt) > now + MAX_CLOCK_LEAD_MS

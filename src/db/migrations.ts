@@ -1,4 +1,5 @@
 import type { LocalDatabase } from './database';
+import { READING_ROLLUP } from './health-rollup';
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -19,6 +20,7 @@ const MIGRATIONS = [
    CREATE INDEX records_by_lookup ON records (resource, grp, span_from, span_to) WHERE deleted = 0;
    CREATE INDEX records_not_synced ON records (state) WHERE state <> 'synced';
    CREATE TABLE local_values (name TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);`,
+  READING_ROLLUP,
 ];
 
 export async function migrate(db: LocalDatabase): Promise<void> {

@@ -1,15 +1,33 @@
-import { GLASS, healthReadingModel, type HealthReading } from '@/core/health/reading';
+import type { ReadingKind } from '@/core/health/kinds';
+import { GLASS, healthReadingModel, type HealthReading, type ReadingDraft } from '@/core/health/reading';
 import { toIso } from '@/core/time';
-import { unitSymbol } from '@/core/units';
 import { t } from '../../i18n';
 import { currentUnits, records } from '../account/current';
 import { offerUndo } from '../feedback';
+import { liveQuery } from '../live';
+import { formatMeasurement } from './amounts';
 
 /** Saves one glass of water, and offers to undo it. */
 export async function logGlass(): Promise<HealthReading> {
   const glass = await records().save(healthReadingModel, { ...GLASS[currentUnits()], takenAt: toIso(Date.now()) });
-  offerUndo(t('health.glassLogged', { amount: `${glass.value} ${unitSymbol(glass.unit)}` }), () =>
+  offerUndo(t('health.glassLogged', { amount: formatMeasurement(glass) }), () =>
     records().remove(healthReadingModel, glass.id),
   );
   return glass;
+}
+
+export const useReading = liveQuery([healthReadingModel], (id: string) => records().get(healthReadingModel, id));
+
+/** Newest first. */
+export const useHistory = liveQuery([healthReadingModel], (kind: ReadingKind, limit: number) =>
+  records().find(healthReadingModel, { group: kind, descending: true, limit }),
+);
+
+export function saveReading(draft: ReadingDraft, id?: string): Promise<HealthReading> {
+  return records().save(healthReadingModel, draft, id);
+}
+
+export async function deleteReading(reading: HealthReading): Promise<void> {
+  await records().remove(healthReadingModel, reading.id);
+  offerUndo(t('health.deleted'), () => saveReading(reading, reading.id));
 }
