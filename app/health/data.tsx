@@ -14,8 +14,18 @@ export function HealthDataScreen(): ReactElement {
       <Section title={t('health.data.import')} icon="download-outline">
         <Text tone="muted">{t('health.data.importHint')}</Text>
         {!online && <Banner icon="cloud-offline" message={t('health.data.offline')} />}
-        <Button kind={preview ? 'secondary' : 'primary'} icon="document-outline" title={t('health.data.choose')} onPress={() => previewImport().then(setPreview)} />
-        {preview && <ImportPreviewCard preview={preview} onConfirm={() => confirmImport(preview).then(() => setPreview(undefined))} />}
+        <Button
+          kind={preview ? 'secondary' : 'primary'}
+          icon="document-outline"
+          title={t('health.data.choose')}
+          onPress={() => previewImport().then(setPreview)}
+        />
+        {preview && (
+          <ImportPreviewCard
+            preview={preview}
+            onConfirm={() => confirmImport(preview).then(() => setPreview(undefined))}
+          />
+        )}
       </Section>
       <Section title={t('health.data.export')} icon="share-outline">
         <Text tone="muted">{t('health.data.exportHint')}</Text>

@@ -41,5 +41,9 @@ function SavedReading({ id }: { id: string }): ReactElement {
 }
 
 export function ReadingScreen({ route: { params = {} } }: StaticScreenProps<Params | undefined>): ReactElement {
-  return params.id ? <SavedReading key={params.id} id={params.id} /> : <NewReading key={JSON.stringify(params)} params={params} />;
+  return params.id ? (
+    <SavedReading key={params.id} id={params.id} />
+  ) : (
+    <NewReading key={JSON.stringify(params)} params={params} />
+  );
 }

@@ -35,7 +35,12 @@ export function TrendScreen({ route }: StaticScreenProps<{ kind: ReadingKind }>)
         <Column gap="md">
           <RangeChoice withYear value={days} onChange={setDays} />
           <Loaded query={trends}>{([trend]) => trend && <TrendDetail trend={trend} />}</Loaded>
-          <Button kind="primary" icon="add" title={t('health.add')} onPress={() => navigation.navigate('Reading', { kind })} />
+          <Button
+            kind="primary"
+            icon="add"
+            title={t('health.add')}
+            onPress={() => navigation.navigate('Reading', { kind })}
+          />
           {!!history.data?.length && <Section title={t('health.history.title')} icon="time" />}
           {history.status === 'error' && <ErrorState error={history.error} onRetry={history.retry} />}
         </Column>

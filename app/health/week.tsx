@@ -19,9 +19,15 @@ export function HealthWeekScreen(): ReactElement {
             <>
               <Column gap="xs">
                 <Text variant="heading">{weekRange(today)}</Text>
-                <Text variant="caption" tone="muted">{t('health.week.note')}</Text>
+                <Text variant="caption" tone="muted">
+                  {t('health.week.note')}
+                </Text>
               </Column>
-              <Button icon="copy-outline" title={t('health.week.copy')} onPress={() => copyText(weekMarkdown(rows, today, system))} />
+              <Button
+                icon="copy-outline"
+                title={t('health.week.copy')}
+                onPress={() => copyText(weekMarkdown(rows, today, system))}
+              />
               {rows.map((row) => {
                 const [name, current, previous, change] = weekCells(row, system);
                 return (
@@ -30,7 +36,9 @@ export function HealthWeekScreen(): ReactElement {
                       <Column grow>
                         <Text variant="strong">{name}</Text>
                       </Column>
-                      <Text variant="label" tone="accent">{change}</Text>
+                      <Text variant="label" tone="accent">
+                        {change}
+                      </Text>
                     </Row>
                     <Row>
                       <Stat label={t('health.week.current')} value={current} />

@@ -23,15 +23,30 @@ export function HealthTab(): ReactElement {
       actions={<IconButton filled icon="add" label={t('health.add')} onPress={add} />}
     >
       {trends.data?.every(({ last }) => !last) && (
-        <EmptyState icon="heart-outline" title={t('health.empty')} message={t('health.emptyHint')} action={{ title: t('health.addFirst'), icon: 'add', onPress: add }} />
+        <EmptyState
+          icon="heart-outline"
+          title={t('health.empty')}
+          message={t('health.emptyHint')}
+          action={{ title: t('health.addFirst'), icon: 'add', onPress: add }}
+        />
       )}
       <WorkingDay />
       <GoalsCard />
       <Loaded query={trends}>{(data) => <ReadingsOverview trends={data} days={days} onDays={setDays} />}</Loaded>
       <Card list>
-        <ListRow icon="stats-chart" title={t('health.week.title')} subtitle={t('health.week.hint')} onPress={() => navigation.navigate('HealthWeek')} />
+        <ListRow
+          icon="stats-chart"
+          title={t('health.week.title')}
+          subtitle={t('health.week.hint')}
+          onPress={() => navigation.navigate('HealthWeek')}
+        />
         <Divider />
-        <ListRow icon="swap-vertical" title={t('health.data.title')} subtitle={t('health.data.hint')} onPress={() => navigation.navigate('HealthData')} />
+        <ListRow
+          icon="swap-vertical"
+          title={t('health.data.title')}
+          subtitle={t('health.data.hint')}
+          onPress={() => navigation.navigate('HealthData')}
+        />
       </Card>
       <Text variant="caption" tone="muted" center>
         {t('health.notAdvice')}

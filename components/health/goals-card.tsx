@@ -21,13 +21,24 @@ export function GoalsCard(): ReactElement {
         {(goals) => (
           <Card>
             {goals.map(({ kind, done, goal }) => {
-              const amounts = t('health.goals.progress', { done: formatMetric(kind, done, system), goal: formatMetric(kind, goal, system) });
+              const amounts = t('health.goals.progress', {
+                done: formatMetric(kind, done, system),
+                goal: formatMetric(kind, goal, system),
+              });
               const isMet = done >= goal - 0.01;
               return (
-                <Press key={kind} label={`${kindName(kind)}: ${amounts}`} onPress={() => navigation.navigate('Trend', { kind })}>
+                <Press
+                  key={kind}
+                  label={`${kindName(kind)}: ${amounts}`}
+                  onPress={() => navigation.navigate('Trend', { kind })}
+                >
                   <Column>
                     <Row>
-                      <Icon name={isMet ? 'checkmark-circle' : KIND_LOOK[kind].icon} size={18} tone={isMet ? 'success' : 'accent'} />
+                      <Icon
+                        name={isMet ? 'checkmark-circle' : KIND_LOOK[kind].icon}
+                        size={18}
+                        tone={isMet ? 'success' : 'accent'}
+                      />
                       <Column grow>
                         <Text variant="label">{kindName(kind)}</Text>
                       </Column>

@@ -19,7 +19,14 @@ export function HistoryRow({ reading }: { reading: HealthReading }): ReactElemen
         title={amount}
         subtitle={`${when} · ${t(`health.history.${reading.imported ? 'imported' : reading.source}`)}`}
         onPress={() => navigation.navigate('Reading', { id: reading.id })}
-        trailing={<IconButton icon="trash-outline" tone="muted" label={t('health.history.delete', { amount, when })} onPress={() => deleteReading(reading)} />}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            tone="muted"
+            label={t('health.history.delete', { amount, when })}
+            onPress={() => deleteReading(reading)}
+          />
+        }
       />
     </Card>
   );

@@ -10,7 +10,13 @@ import { KIND_LOOK } from './kind-look';
 
 const SKIPS_SHOWN = 10;
 
-export function ImportPreviewCard({ preview, onConfirm }: { preview: ImportPreview; onConfirm(): unknown }): ReactElement {
+export function ImportPreviewCard({
+  preview,
+  onConfirm,
+}: {
+  preview: ImportPreview;
+  onConfirm(): unknown;
+}): ReactElement {
   const { t } = useTranslation();
   const { fileName, fresh, held, skipped, assumedUnits } = preview;
   return (
@@ -28,18 +34,27 @@ export function ImportPreviewCard({ preview, onConfirm }: { preview: ImportPrevi
               key={kind}
               icon={KIND_LOOK[kind].icon}
               title={`${kindName(kind)}: ${t('health.data.count', { count: readings.length })}`}
-              subtitle={t('health.data.newest', { amount: formatMeasurement(newest), when: formatDayAndTime(newest.takenAt) })}
+              subtitle={t('health.data.newest', {
+                amount: formatMeasurement(newest),
+                when: formatDayAndTime(newest.takenAt),
+              })}
             />
           )
         );
       })}
       {held > 0 && <Text tone="muted">{t('health.data.held', { count: held })}</Text>}
-      {!!skipped.length && <Text variant="strong" tone="warning">{t('health.data.skipped', { count: skipped.length })}</Text>}
+      {!!skipped.length && (
+        <Text variant="strong" tone="warning">
+          {t('health.data.skipped', { count: skipped.length })}
+        </Text>
+      )}
       {skipped.slice(0, SKIPS_SHOWN).map(({ what, why }, index) => (
         <Text key={index} variant="caption" tone="muted">{`${what}: ${why}`}</Text>
       ))}
       {skipped.length > SKIPS_SHOWN && (
-        <Text variant="caption" tone="muted">{t('health.data.moreSkipped', { count: skipped.length - SKIPS_SHOWN })}</Text>
+        <Text variant="caption" tone="muted">
+          {t('health.data.moreSkipped', { count: skipped.length - SKIPS_SHOWN })}
+        </Text>
       )}
       {fresh.length ? (
         <Button kind="primary" title={t('health.data.confirm', { count: fresh.length })} onPress={onConfirm} />

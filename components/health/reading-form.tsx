@@ -18,7 +18,9 @@ const present = (): { takenAt: string } => ({ takenAt: toIso(Date.now()) });
 export function ReadingForm({ initial, reading }: { initial: ReadingValues; reading?: HealthReading }): ReactElement {
   const { t } = useTranslation();
   const system = useUnits();
-  const form = useForm(initial, (values) => saveReading(draftOf(values, reading ?? present(), phoneZone()), reading?.id));
+  const form = useForm(initial, (values) =>
+    saveReading(draftOf(values, reading ?? present(), phoneZone()), reading?.id),
+  );
   const { kind, unit, takenAt } = form.values;
   const last = useHistory(kind, 1).data?.find((found) => found.kind === kind && !reading);
   const units = [...new Set(Object.values(KIND_RULES[kind].units))];
@@ -35,7 +37,9 @@ export function ReadingForm({ initial, reading }: { initial: ReadingValues; read
       <TextField
         {...form.field('value')}
         label={t('health.form.value', { kind: kindName(kind), unit: unitSymbol(unit) })}
-        hint={last && t('health.form.last', { amount: formatReading(last, system), when: formatDayAndTime(last.takenAt) })}
+        hint={
+          last && t('health.form.last', { amount: formatReading(last, system), when: formatDayAndTime(last.takenAt) })
+        }
         inputMode="decimal"
         maxLength={20}
         onSubmitEditing={form.submit}
@@ -48,10 +52,26 @@ export function ReadingForm({ initial, reading }: { initial: ReadingValues; read
           onChange={(chosen) => form.set({ unit: chosen })}
         />
       )}
-      <MomentField mode="date" label={t('health.form.date')} value={takenAt.date} onChange={(date) => date && form.set({ takenAt: { ...takenAt, date } })} />
-      <MomentField mode="time" label={t('health.form.time')} value={takenAt.time} error={form.errors.takenAt} onChange={(time) => time && form.set({ takenAt: { ...takenAt, time } })} />
+      <MomentField
+        mode="date"
+        label={t('health.form.date')}
+        value={takenAt.date}
+        onChange={(date) => date && form.set({ takenAt: { ...takenAt, date } })}
+      />
+      <MomentField
+        mode="time"
+        label={t('health.form.time')}
+        value={takenAt.time}
+        error={form.errors.takenAt}
+        onChange={(time) => time && form.set({ takenAt: { ...takenAt, time } })}
+      />
       {reading && (
-        <Button kind="danger" icon="trash-outline" title={t('health.form.delete')} onPress={() => deleteReading(reading).then(form.finish)} />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          title={t('health.form.delete')}
+          onPress={() => deleteReading(reading).then(form.finish)}
+        />
       )}
     </FormScreen>
   );

@@ -19,7 +19,9 @@ export function ReadingsOverview({ trends, days, onDays }: Props): ReactElement 
   const { t } = useTranslation();
   const bmi = bmiOf(trends);
   const cards = (isBody: boolean): ReactElement[] =>
-    trends.filter(({ kind }) => BODY.includes(kind) === isBody).map((trend) => <TrendCard key={trend.kind} trend={trend} />);
+    trends
+      .filter(({ kind }) => BODY.includes(kind) === isBody)
+      .map((trend) => <TrendCard key={trend.kind} trend={trend} />);
   return (
     <>
       <Section title={t('health.readings')} icon="pulse">

@@ -12,7 +12,10 @@ import { KIND_LOOK } from './kind-look';
 import { describeTrend, TrendChart } from './trend-chart';
 
 /** The latest value, and a line with its day and its change. */
-export function headline({ kind, last, latest, previous }: Trend, system: UnitSystem): { amount: string; note: string } {
+export function headline(
+  { kind, last, latest, previous }: Trend,
+  system: UnitSystem,
+): { amount: string; note: string } {
   if (!last || latest === undefined) return { amount: '', note: t('health.none') };
   const change = previous === undefined ? [] : [formatChange(kind, previous, latest, system)];
   return {

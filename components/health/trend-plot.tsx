@@ -72,11 +72,21 @@ export function TrendPlot({ trend, width, height, detailed }: Props): ReactEleme
         yDomain={{ min: 0, max: Math.max(high, 5), nice: true }}
         renderBar={({ bar, fill }) => {
           // Bar charts have no reference lines, so the tallest bar lends its scale to the goal.
-          const y = goal && tallest && bar.dataIndex === tallestAt ? bar.baselineY - (bar.height * goal) / tallest : null;
+          const y =
+            goal && tallest && bar.dataIndex === tallestAt ? bar.baselineY - (bar.height * goal) / tallest : null;
           return (
             <G key={bar.key}>
-              <Rect x={bar.x} y={bar.y} width={bar.width} height={bar.height} rx={Math.min(4, bar.width / 3)} fill={fill} />
-              {y !== null && <Line x1={AXIS_WIDTH} x2={width - 14} y1={y} y2={y} stroke={colors.text} strokeDasharray={DASHES} />}
+              <Rect
+                x={bar.x}
+                y={bar.y}
+                width={bar.width}
+                height={bar.height}
+                rx={Math.min(4, bar.width / 3)}
+                fill={fill}
+              />
+              {y !== null && (
+                <Line x1={AXIS_WIDTH} x2={width - 14} y1={y} y2={y} stroke={colors.text} strokeDasharray={DASHES} />
+              )}
             </G>
           );
         }}
@@ -84,11 +94,20 @@ export function TrendPlot({ trend, width, height, detailed }: Props): ReactEleme
     );
   }
   const margin = Math.max((high - low) / 10, decimalsFor(unit) ? 0.3 : 3);
-  const trendSeries = { yKey: 'trend', label: t('health.chart.trend'), color: colors.violet, strokeWidth: 1.5, dot: false } as const;
+  const trendSeries = {
+    yKey: 'trend',
+    label: t('health.chart.trend'),
+    color: colors.violet,
+    strokeWidth: 1.5,
+    dot: false,
+  } as const;
   return (
     <LineChart
       {...shared}
-      series={[{ ...series, strokeWidth: 2, dot: { radius: days > 7 ? 2.5 : 4, fill: series.color, strokeWidth: 0 } }, ...(line ? [trendSeries] : [])]}
+      series={[
+        { ...series, strokeWidth: 2, dot: { radius: days > 7 ? 2.5 : 4, fill: series.color, strokeWidth: 0 } },
+        ...(line ? [trendSeries] : []),
+      ]}
       connectNulls={false}
       labelStrategy="skip"
       yDomain={{ min: low - margin, max: high + margin, nice: true }}

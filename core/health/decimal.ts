@@ -1,6 +1,8 @@
 /** A comma or a point marks the decimals, in every locale. Anything that is not one plain number is NaN. */
 export function parseDecimal(text: string): number {
-  const plain = text.trim().replace(/[,\u066b]/, '.')
+  const plain = text
+    .trim()
+    .replace(/[,\u066b]/, '.')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }

@@ -55,7 +55,9 @@ export function pointsOf(sums: DaySum[], days: Day[]): Point[] {
   const values = new Map(sums.map((sum) => [sum.date, dayValue(sum)]));
   const step = days.length >= YEAR_DAYS ? 7 : 1;
   return days.flatMap(({ date }, index) =>
-    index % step ? [] : { date, value: meanOf(days.slice(index, index + step).flatMap((day) => values.get(day.date) ?? [])) },
+    index % step
+      ? []
+      : { date, value: meanOf(days.slice(index, index + step).flatMap((day) => values.get(day.date) ?? [])) },
   );
 }
 

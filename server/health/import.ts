@@ -30,7 +30,11 @@ function idOf(row: RowReader, { kind, value }: Found, moment: Moment): string {
 
 function toReading(row: RowReader, found: Found, moment: Moment, { user, now }: Reader): HealthReading {
   const source = row.cell('source') === 'device' ? 'device' : 'manual';
-  const fields = parseFields(healthReadingModel, { ...found, takenAt: toIso(moment.instant), source, imported: true }, now);
+  const fields = parseFields(
+    healthReadingModel,
+    { ...found, takenAt: toIso(moment.instant), source, imported: true },
+    now,
+  );
   return { id: idOf(row, found, moment), updatedAt: toIso(now), userId: user.id, ...fields };
 }
 
@@ -53,7 +57,10 @@ export async function importReadings(bytes: Buffer, reader: Reader): Promise<Hea
     // Other people's requests go on while a large file is read.
     if (index % ROWS_PER_TURN === 0) await nextTurn();
     if (readings.size > MAX_READINGS || skipped.length > MAX_SKIPPED) {
-      const cause = skipped.length > MAX_SKIPPED ? `Too many rows cannot be read. ${skipped[0]?.what}: ${skipped[0]?.why}` : 'This file has over 300,000 readings. Split it in two.';
+      const cause =
+        skipped.length > MAX_SKIPPED
+          ? `Too many rows cannot be read. ${skipped[0]?.what}: ${skipped[0]?.why}`
+          : 'This file has over 300,000 readings. Split it in two.';
       throw new InvalidInput({ file: cause });
     }
     const skip = (why: string): unknown => skipped.push({ what: `Row ${line}`, why });
@@ -65,7 +72,8 @@ export async function importReadings(bytes: Buffer, reader: Reader): Promise<Hea
     }
     const moment = readMoment(when, { dayFirst, dateAbove, timeZone: reader.timeZone });
     if (overflows) skip('It has more cells than there are headings.');
-    else if (!moment) skip(when ? `“${when.slice(0, 60)}” is not a full date. Write it as 2026-03-31 07:05.` : 'It has no date.');
+    else if (!moment)
+      skip(when ? `“${when.slice(0, 60)}” is not a full date. Write it as 2026-03-31 07:05.` : 'It has no date.');
     if (overflows || !moment) continue;
     for (const role of roles) {
       try {

@@ -45,7 +45,8 @@ export class RowReader {
     const isFatMass = role === 'fatMass' || (role === 'bodyFat' && ['kg', 'lb'].includes(found.unit));
     if (!isFatMass) return found;
     const weight = this.quantity('weight', 'weight');
-    const share = toMetric(found.value, found.unitIsAssumed ? weight.unit : found.unit) / toMetric(weight.value, weight.unit);
+    const share =
+      toMetric(found.value, found.unitIsAssumed ? weight.unit : found.unit) / toMetric(weight.value, weight.unit);
     return { kind: 'bodyFat', value: roundTo(share * 100, 1), unit: '%', unitIsAssumed: false };
   }
 
@@ -67,7 +68,8 @@ export class RowReader {
     // Only minutes and water reach the thousands, and neither is written with three decimals.
     const isGrouped = kind === 'water' || kind.endsWith('Min');
     const value = parseDecimal(isGrouped ? number.replace(/^([1-9]\d?),(\d{3})(?=\.|$)/, '$1$2') : number);
-    if (Number.isNaN(value)) throw new InvalidInput({ value: text ? `“${text}” is not a number.` : `The ${role} is missing.` });
+    if (Number.isNaN(value))
+      throw new InvalidInput({ value: text ? `“${text}” is not a number.` : `The ${role} is missing.` });
     const unit = written ? SPELLINGS.get(written.toLowerCase().replace(/[°\s.]/g, '')) : unitFor(kind, this.system);
     if (!unit) throw new InvalidInput({ unit: `“${written?.slice(0, 40)}” is not a unit that can be read.` });
     return { kind, value, unit, unitIsAssumed: !written && unitFor(kind, 'metric') !== unitFor(kind, 'imperial') };

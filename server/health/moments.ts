@@ -24,7 +24,9 @@ export function startsWithDay(texts: string[]): boolean {
   if (dates.some(({ second }) => second > 12)) return false;
   const unclear = dates.find(({ first, mark, second }) => mark !== '.' && first !== second);
   if (!unclear) return true;
-  throw new InvalidInput({ file: `“${unclear.written}” could start with the day or the month. Save the dates as YYYY-MM-DD.` });
+  throw new InvalidInput({
+    file: `“${unclear.written}” could start with the day or the month. Save the dates as YYYY-MM-DD.`,
+  });
 }
 
 function plainDate(year = '', month: string | number = '', day = ''): string | undefined {

@@ -17,7 +17,10 @@ const HEADINGS: [Role, RegExp][] = [
   ['chest', /^chest$/],
   ['heartRate', /^(heartrate|pulse)$/],
   ['temperature', /^(body)?temperature$/],
-  ...(['kind', 'value', 'unit', 'source', 'id'] as const).map((role): [Role, RegExp] => [role, new RegExp(`^${role}$`)]),
+  ...(['kind', 'value', 'unit', 'source', 'id'] as const).map((role): [Role, RegExp] => [
+    role,
+    new RegExp(`^${role}$`),
+  ]),
 ];
 const NOT_MEASURES: Role[] = ['date', 'time', 'kind', 'unit', 'source', 'id'];
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -62,7 +65,10 @@ export function readTable(bytes: Buffer): Table {
     if (!headings) continue;
     const { data, errors } = Papa.parse<string[]>(text, { delimiter });
     const [broken] = errors;
-    if (broken) throw new InvalidInput({ file: `Row ${(broken.row ?? 0) + 1} has a stray quotation mark. Fix it and try again.` });
+    if (broken)
+      throw new InvalidInput({
+        file: `Row ${(broken.row ?? 0) + 1} has a stray quotation mark. Fix it and try again.`,
+      });
     const rows = data
       .map((cells, index) => ({ line: index + 1, cells: cells.map((cell) => cell.trim()) }))
       .filter(({ line, cells }) => line > at + 1 && cells.some(Boolean));

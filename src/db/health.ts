@@ -18,10 +18,7 @@ export function sumDays(sql: Sql, kinds: readonly ReadingKind[], days: Day[]): P
 }
 
 /** Each kind's last two readings, newest first. */
-export async function lastReadings(
-  sql: Sql,
-  kinds: readonly ReadingKind[],
-): Promise<HealthReading[]> {
+export async function lastReadings(sql: Sql, kinds: readonly ReadingKind[]): Promise<HealthReading[]> {
   const rows = await sql.all<{ body: string }>(
     `SELECT r.body FROM json_each(?) kinds CROSS JOIN records r WHERE r.rowid IN (
        SELECT rowid FROM records WHERE resource = 'health-readings' AND grp = kinds.value AND deleted = 0

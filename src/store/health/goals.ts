@@ -1,6 +1,14 @@
 import { InvalidInput } from '@/core/errors';
 import { parseDecimal } from '@/core/health/decimal';
-import { DAILY_GOAL_KINDS, DEFAULT_GOALS, GOAL_KINDS, HEALTH_GOALS_ID, healthGoalsModel, type GoalKind, type Goals } from '@/core/health/goals';
+import {
+  DAILY_GOAL_KINDS,
+  DEFAULT_GOALS,
+  GOAL_KINDS,
+  HEALTH_GOALS_ID,
+  healthGoalsModel,
+  type GoalKind,
+  type Goals,
+} from '@/core/health/goals';
 import { unitFor } from '@/core/health/kinds';
 import { checkMeasurement, healthReadingModel } from '@/core/health/reading';
 import { daysUpTo } from '@/core/health/trend';
@@ -20,7 +28,11 @@ export const useGoals = liveQuery([healthGoalsModel], loadGoals);
 export const useGoalProgress = liveQuery([healthGoalsModel, healthReadingModel], async (today: string) => {
   const goals = await loadGoals();
   const sums = await sumDays(records().db, DAILY_GOAL_KINDS, daysUpTo(today, 1));
-  return DAILY_GOAL_KINDS.map((kind) => ({ kind, goal: goals[kind], done: sums.find((sum) => sum.kind === kind)?.total ?? 0 }));
+  return DAILY_GOAL_KINDS.map((kind) => ({
+    kind,
+    goal: goals[kind],
+    done: sums.find((sum) => sum.kind === kind)?.total ?? 0,
+  }));
 });
 
 export function goalValues(goals: Goals, system: UnitSystem): GoalValues {

@@ -23,10 +23,16 @@ export async function previewImport(): Promise<ImportPreview | undefined> {
   if (!file) return undefined;
   if (file.size > MAX_IMPORT_BYTES) throw new Problem(t('health.data.tooLarge'));
   const options = { ...upload(), params: { timeZone: phoneZone() } };
-  const { changes, ...notes } = (await account().api.post<HealthImport>('/import/health', await file.read(), options)).data;
+  const { changes, ...notes } = (await account().api.post<HealthImport>('/import/health', await file.read(), options))
+    .data;
   const readings = changes.map(({ record }) => record);
-  const held = await heldReadingIds(records().db, readings.map(({ id }) => id));
-  const fresh = readings.filter(({ id }) => !held.has(id)).sort((a, b) => Number(a.takenAt < b.takenAt) - Number(a.takenAt > b.takenAt));
+  const held = await heldReadingIds(
+    records().db,
+    readings.map(({ id }) => id),
+  );
+  const fresh = readings
+    .filter(({ id }) => !held.has(id))
+    .sort((a, b) => Number(a.takenAt < b.takenAt) - Number(a.takenAt > b.takenAt));
   return { ...notes, fileName: file.name, fresh, held: held.size };
 }
 

@@ -1,7 +1,16 @@
 import { goalFor, healthGoalsModel } from '@/core/health/goals';
 import { addsUp, READING_KINDS, type ReadingKind } from '@/core/health/kinds';
 import { healthReadingModel, type HealthReading } from '@/core/health/reading';
-import { bodyMassIndex, compareWeeks, daysUpTo, pointsOf, statsOf, type DaySum, type Point, type Stats } from '@/core/health/trend';
+import {
+  bodyMassIndex,
+  compareWeeks,
+  daysUpTo,
+  pointsOf,
+  statsOf,
+  type DaySum,
+  type Point,
+  type Stats,
+} from '@/core/health/trend';
 import { toMetric } from '@/core/units';
 import { lastReadings, sumDays } from '../../db/health';
 import { localDate } from '../../utils/format';
@@ -32,14 +41,27 @@ async function lastTotals(last: HealthReading, sums: DaySum[]): Promise<number[]
 async function loadTrends(kinds: readonly ReadingKind[], today: string, count: number): Promise<Trend[]> {
   const { db } = records();
   const days = daysUpTo(today, count);
-  const [allSums, readings, goals] = await Promise.all([sumDays(db, kinds, days), lastReadings(db, kinds), loadGoals()]);
+  const [allSums, readings, goals] = await Promise.all([
+    sumDays(db, kinds, days),
+    lastReadings(db, kinds),
+    loadGoals(),
+  ]);
   return Promise.all(
     kinds.map(async (kind) => {
       const sums = allSums.filter((sum) => sum.kind === kind);
       const recent = readings.filter((reading) => reading.kind === kind);
       const [last] = recent;
       const [latest, previous] = last && addsUp(kind) ? await lastTotals(last, sums) : recent.map(metricOf);
-      return { kind, days: count, points: pointsOf(sums, days), stats: statsOf(sums), goal: goalFor(goals, kind), last, latest, previous };
+      return {
+        kind,
+        days: count,
+        points: pointsOf(sums, days),
+        stats: statsOf(sums),
+        goal: goalFor(goals, kind),
+        last,
+        latest,
+        previous,
+      };
     }),
   );
 }

@@ -6,9 +6,11 @@ import { navigation } from '../../utils/navigation';
 import { records } from '../account/current';
 import type { VoiceActions } from '../voice/action';
 import { formatMeasurement, kindName } from './amounts';
+import { postureActions } from './posture-voice';
 import { saveReading } from './readings';
 
 export const healthActions: VoiceActions<'logHealth' | 'setPosture' | 'pauseReminders'> = {
+  ...postureActions,
   async logHealth({ takenAt, ...measurement }) {
     const [problem] = Object.values(checkMeasurement(measurement) ?? {});
     if (problem) return { chips: [], say: problem };

@@ -11,7 +11,10 @@ export function weekRange(today: string): string {
   return `${day(shiftDate(today, -6))} – ${day(today)}`;
 }
 
-export function weekCells({ kind, current, previous }: WeekRow, system: UnitSystem): [name: string, current: string, previous: string, change: string] {
+export function weekCells(
+  { kind, current, previous }: WeekRow,
+  system: UnitSystem,
+): [name: string, current: string, previous: string, change: string] {
   const amount = (value: number | null): string => (value === null ? '–' : formatMetric(kind, value, system));
   const name = addsUp(kind) ? t('health.week.perDay', { kind: kindName(kind) }) : kindName(kind);
   const change = current === null || previous === null ? '–' : formatChange(kind, previous, current, system);
@@ -19,7 +22,17 @@ export function weekCells({ kind, current, previous }: WeekRow, system: UnitSyst
 }
 
 export function weekMarkdown(rows: WeekRow[], today: string, system: UnitSystem): string {
-  const headings = [t('health.week.measure'), t('health.week.current'), t('health.week.previous'), t('health.week.change')];
+  const headings = [
+    t('health.week.measure'),
+    t('health.week.current'),
+    t('health.week.previous'),
+    t('health.week.change'),
+  ];
   const table = [headings, ['---', '--:', '--:', '--:'], ...rows.map((row) => weekCells(row, system))];
-  return [`## ${t('health.week.title')}: ${weekRange(today)}`, '', ...table.map((cells) => `| ${cells.join(' | ')} |`), ''].join('\n');
+  return [
+    `## ${t('health.week.title')}: ${weekRange(today)}`,
+    '',
+    ...table.map((cells) => `| ${cells.join(' | ')} |`),
+    '',
+  ].join('\n');
 }
