@@ -41,6 +41,7 @@ examples(answerWeather, [
   ["What's the weather like?", /^It's 18 degrees in Berlin\. Today: partly cloudy, a high of 21.*sample weather/],
   ['will it rain in São Paulo tomorrow', /^Tomorrow in S.o Paulo: light rain.*80 percent/],
   ['weather for today in fahrenheit', /64 degrees in Berlin/],
+  ['weather in two days', /^\w+day in Berlin: overcast/],
   ['new york weather', /in New York/],
   ['is it going to be cold in the morning', /in Berlin/],
   ['weather in narnia', /don't know a place called narnia/],
@@ -52,11 +53,14 @@ examples(answerWorldClock, [
   ['time in london', /8 AM in London, 1 hour behind/],
   ['what time is it in india', /1:30 PM in New Delhi, 4.5 hours/],
   ['time in hawaii', /10 PM on Tuesday in Honolulu/],
-  ['what time is it', /^It's 9 AM\.$/],
+  ['what time is it', /^It's 9 AM here\.$/],
+  ['time difference between London and Tokyo', /^Tokyo is 9 hours ahead of London/],
+  ['what is 6 pm in Tokyo', /^6 PM here is 2 AM the next day in Tokyo\. 6 PM in Tokyo is 10 AM here/],
 ]);
 
 examples(answerStock, [
   ["What's Apple's stock price?", /^AAPL is at 123.45, up 1.2 percent.*sample/],
+  ['how is the S&P doing', /not for market indexes/],
   ['price of n v d a', /^NVDA/],
   ['how are my stocks doing', /^MSFT/],
   ['how is Acme Widgets stock doing', /don't know that company/],
@@ -69,6 +73,10 @@ examples(answerTraffic, [
 examples(lookUp, [
   ["What's twelve times two hundred and five?", /^That's 2,460\./],
   ['what is 15% of 80', /^That's 12\./],
+  ['20 percent off 50', /40/],
+  ['five foot ten in centimetres', /177.8/],
+  ["what's tomorrow's date", /January 7/],
+  ['who was Marie Curie', /chemist/],
   ['square root of two', /about 1.41/],
   ['two point five plus seventeen', /19.5/],
   ['what is 1 divided by 0', /no answer/],

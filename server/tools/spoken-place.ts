@@ -25,7 +25,7 @@ const OTHER_NAMES = new Map([
 ]);
 
 const MAX_NAME_WORDS = 5;
-const LEAD_IN = /\b(?:in|for|at|of|to|near|about|on)(?: the)? (?=(.+))/g;
+const LEAD_IN = /\b(?:in|for|at|of|to|near|about|on|zone is)(?: the)? (?=(.+))/g;
 const BEFORE_TOPIC = /((?:\w+ ){1,3})(?:weather|forecast|time|temperature)\b/;
 const NOT_A_PLACE =
   /^(?:\d|(?:a|an|my|me|us|our|this|that|here|there|home|work|town|now|today|tonight|tomorrow|next|coming|rest|week|weekend|\w*day|morning|afternoon|evening|night|noon|moment|celsius|fahrenheit|degrees|outside|office|area|forecast|weather|rain|store|one|two|three|four|five|six|seven)s?\b)/;

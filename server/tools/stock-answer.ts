@@ -35,6 +35,8 @@ const COMPANIES = Object.entries({
   walmart: 'WMT',
 });
 
+const INDEXES = /\b(the dow|dow jones|s ?(&|and) ?p|nasdaq|ftse|nikkei|dax)\b/i;
+
 const ORDINARY =
   /^(a|an|and|any|are|at|about|can|check|close|closed|cost|current|currently|day|did|do|does|doing|down|for|get|give|going|hey|how|i|in|is|it|latest|like|list|look|looking|markets?|me|much|my|now|of|on|or|please|portfolio|prices?|quotes?|right|s|shares?|show|stocks?|symbol|tell|the|ticker|today|trading|uh|um|up|update|value|watch|watchlist|what|whats|worth|you)$/;
 
@@ -66,6 +68,7 @@ function symbolsAsked(transcript: string, watched: string[]): string[] | undefin
 }
 
 export async function answerStock({ request, user, services }: Turn): Promise<string> {
+  if (INDEXES.test(request.transcript)) return 'I have quotes for single stocks, but not for market indexes.';
   const watched = (await services.records.find(user.id, watchSymbolModel)).map(({ symbol }) => symbol);
   const symbols = symbolsAsked(request.transcript, watched);
   if (!symbols) return "I don't know that company's symbol. Spell the symbol, or add it in Tools, under Stocks.";

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { weekdayOf } from '@/core/time';
 import { skyOf, wholeDegrees, type Forecast, type ForecastDay } from '@/core/tools/weather';
 import type { UnitSystem } from '@/core/units';
+import { withDigits } from '../voice/knowledge/digits';
 import type { Turn } from '../voice/skill';
 import { spokenPlace } from './spoken-place';
 import { sayRefusal, WEEKDAYS } from './wording';
@@ -34,6 +35,8 @@ function daysAsked(said: string, days: ForecastDay[]): number[] {
   if (/\b(yesterday|last (week|night)|next (month|year))\b/.test(said)) return [];
   if (/day after tomorrow/.test(said)) return all.slice(2, 3);
   if (/tomorrow/.test(said)) return all.slice(1, 2);
+  const ahead = /\bin (\d+) days?\b/.exec(withDigits(said))?.[1];
+  if (ahead) return all.filter((index) => index === Number(ahead));
   if (/weekend/.test(said)) return on(6, 0);
   const weekday = WEEKDAYS.findIndex((name) => said.includes(name.toLowerCase()));
   if (weekday >= 0) return on(weekday);

@@ -1,4 +1,5 @@
 import { spokenNumber } from './digits';
+import { loadMath } from './math-library';
 
 const N = String.raw`(-?\d+(?:\.\d+)?)`;
 const LARGEST_SPOKEN = 1e18;
@@ -14,7 +15,10 @@ const REWRITES: [RegExp, string][] = [
   [new RegExp(`(?:the )?(?:square root|sqrt) (?:of )?${N}`, 'g'), '(($1) ^ 0.5)'],
   [new RegExp(`(?:the )?cube root of ${N}`, 'g'), '(($1) ^ (1 / 3))'],
   [/ ?(?:percent|per cent|%) (?:of|tip on)\b/g, ' / 100 *'],
+  [new RegExp(`^${N} ?(?:percent|%) off (?:of )?${N}`), '$2 * (1 - $1 / 100)'],
   [/\bhalf of\b/g, '0.5 *'],
+  [/\bthird of\b/g, '1 / 3 *'],
+  [/\bquarter of\b/g, '0.25 *'],
   [/\b(?:plus|added to)\b/g, '+'],
   [/\b(?:minus|take away|negative)\b/g, '-'],
   [/\b(?:times|multiplied by)\b|(?<![a-z])[x×](?![a-z])/g, '*'],
@@ -24,11 +28,11 @@ const REWRITES: [RegExp, string][] = [
   [/\bcubed\b/g, '^ 3'],
 ];
 
-export async function calculate(question: string): Promise<string | undefined> {
+export function calculate(question: string): string | undefined {
   const sum = REWRITES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), question);
   // Only digits and operators reach the evaluator, never a name.
   if (!/^[\d\s.+*/^()-]+$/.test(sum) || !/[\d)]\s*[-+*/^]/.test(sum)) return undefined;
-  const { evaluate } = await import('mathjs');
+  const { evaluate } = loadMath();
   let result: unknown;
   try {
     result = evaluate(sum);

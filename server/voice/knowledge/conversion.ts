@@ -1,4 +1,5 @@
 import { spokenNumber } from './digits';
+import { loadMath } from './math-library';
 
 /** The library's name, then the singular, the plural and other ways to say it. Volumes are US measures. */
 const MEASURES = [
@@ -55,6 +56,7 @@ const MEASURES = [
 type Measure = (typeof MEASURES)[number];
 
 const AMOUNT = String.raw`(?<amount>(?:-|minus )?\d+(?:\.\d+)?|half an? |an? )`;
+const FEET_AND_INCHES = /\b(\d+) f(?:oo|ee)t (?:and )?(\d+)(?: inch(?:es)?)?/;
 const FORMS = [
   new RegExp(
     `how many (?<to>.+?) (?:are there in|are in|is in|in|is|are|make up|make|per|equals?) ${AMOUNT}? ?(?<from>.+)$`,
@@ -80,14 +82,15 @@ function spoken(value: number, { one, many }: Measure): string {
   return `${figure} ${figure === '1' ? one : many}`;
 }
 
-export async function convertUnits(question: string): Promise<string | undefined> {
-  const slots = FORMS.map((form) => form.exec(question)?.groups).find(Boolean);
+export function convertUnits(question: string): string | undefined {
+  const said = question.replace(FEET_AND_INCHES, (_, feet, inches) => `${Number(feet) * 12 + Number(inches)} inches`);
+  const slots = FORMS.map((form) => form.exec(said)?.groups).find(Boolean);
   if (!slots) return undefined;
   const targets = measuresNamed(slots.to);
   const otherDegrees = { degC: 'fahrenheit', degF: 'celsius' }[targets[0]?.unit ?? ''];
   const sources = measuresNamed(slots.from === 'degrees' ? otherDegrees : slots.from);
   if (!sources.length || !targets.length) return undefined;
-  const { unit } = await import('mathjs');
+  const { unit } = loadMath();
   const amount = amountOf(slots.amount);
   for (const from of sources) {
     const quantity = unit(amount * from.size, from.unit);

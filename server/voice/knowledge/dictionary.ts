@@ -6,6 +6,7 @@ const PARTS_OF_SPEECH = ['noun', 'verb', 'adj', 'adv'];
 const ENTRY_BYTES = 16_384;
 
 const FORMS = [
+  /^who (?:is|was) ([a-z]+(?: [a-z]+)+)$/,
   /^what (?:does|do) (?:the word )?(.+) mean$/,
   /^what (?:the word )?(.+) means$/,
   /\b(?:define|(?:definition|meaning) (?:of|for)|meant by) (?:the word |an? )?(.+)$/,

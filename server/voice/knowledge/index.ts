@@ -17,6 +17,7 @@ function plainQuestion(transcript: string): string {
     .replace(/(\d),(?=\d{3})/g, '$1')
     .replace(/[?!,"“”]|\.(?!\d)/g, ' ')
     .replace(/\bwhat'?s\b/g, 'what is')
+    .replace(/\b(tomorrow|yesterday)'?s date\b/, 'the date $1')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(PREAMBLE, '')
@@ -28,8 +29,8 @@ export async function lookUp({ request }: Turn): Promise<string | undefined> {
   const question = plainQuestion(request.transcript);
   const figures = withDigits(question);
   return (
-    (await calculate(figures)) ??
-    (await convertUnits(figures)) ??
+    calculate(figures) ??
+    convertUnits(figures) ??
     (await dateFact(figures, request)) ??
     (await countryFact(question)) ??
     deskHealthFact(question) ??
