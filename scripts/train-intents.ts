@@ -1,15 +1,16 @@
 // Trains the intent classifier. Usage: npx tsx scripts/train-intents.ts TRAIN.jsonl
 // A row is {text, intents}, and any of its intents is right. docs/voice.md names the data.
 import { readFileSync, writeFileSync } from 'node:fs';
-import { featuresOf, strengthOf } from '@/server/voice/classifier/features';
+import { featuresOf, strengthOf, wordsOf } from '@/server/voice/classifier/features';
 import { softmax } from '@/server/voice/classifier/model';
 
 const FOLDER = new URL('../server/voice/classifier/', import.meta.url);
 const EPOCHS = 14;
 const RATE = 0.22;
 const DROPOUT = 0.3;
+const COMMON_COUNT = 3;
 const OWN_REPEATS = 2;
-const SMALLEST_WEIGHT = 0.07;
+const SMALLEST_WEIGHT = 0.08;
 
 interface Row {
   text: string;
@@ -17,7 +18,10 @@ interface Row {
 }
 
 function readRows(file: string | URL): Row[] {
-  return readFileSync(file, 'utf8').trim().split('\n').map((line) => JSON.parse(line));
+  return readFileSync(file, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 }
 
 function ownRows(): Row[] {
@@ -33,8 +37,12 @@ const [source] = process.argv.slice(2);
 if (!source) throw new Error('Name the training file.');
 const rows = [...readRows(source), ...Array.from({ length: OWN_REPEATS }, ownRows).flat()];
 const intents = [...new Set(rows.flatMap((row) => row.intents))].sort();
-const examples = rows.map((row) => ({
-  features: featuresOf(row.text),
+const sentences = rows.map((row) => ({ ...row, words: wordsOf(row.text) }));
+const counts = new Map<string, number>();
+for (const word of sentences.flatMap(({ words }) => words)) counts.set(word, (counts.get(word) ?? 0) + 1);
+const isCommon = (word: string): boolean => (counts.get(word) ?? 0) >= COMMON_COUNT;
+const examples = sentences.map((row) => ({
+  features: featuresOf(row.words, isCommon),
   // The first label is the likeliest, so it is favoured among the right ones.
   shares: intents.map((intent) => (row.intents[0] === intent ? 1 : row.intents.includes(intent) ? 0.3 : 0)),
 }));
@@ -42,7 +50,10 @@ const examples = rows.map((row) => ({
 const table = new Map<string, { weights: Float64Array; squares: Float64Array }>();
 for (const feature of examples.flatMap(({ features }) => features)) {
   if (!table.has(feature)) {
-    table.set(feature, { weights: new Float64Array(intents.length), squares: new Float64Array(intents.length).fill(0.1) });
+    table.set(feature, {
+      weights: new Float64Array(intents.length),
+      squares: new Float64Array(intents.length).fill(0.1),
+    });
   }
 }
 
@@ -52,7 +63,9 @@ function learn({ features, shares }: (typeof examples)[number]): void {
     const entry = table.get(feature);
     return entry && random() >= DROPOUT ? { entry, strength: strengthOf(feature) / (1 - DROPOUT) } : [];
   });
-  const chances = softmax(intents.map((_, at) => shown.reduce((sum, { entry, strength }) => sum + (entry.weights[at] ?? 0) * strength, 0)));
+  const chances = softmax(
+    intents.map((_, at) => shown.reduce((sum, { entry, strength }) => sum + (entry.weights[at] ?? 0) * strength, 0)),
+  );
   const right = chances.reduce((sum, chance, at) => sum + chance * (shares[at] ?? 0), 1e-12);
   chances.forEach((chance, at) => {
     const error = chance - (chance * (shares[at] ?? 0)) / right;
@@ -70,8 +83,10 @@ for (let epoch = 0; epoch < EPOCHS; epoch++) {
 }
 
 const entries = [...table].flatMap(([feature, { weights }]) => {
-  const pairs = [...weights].flatMap((weight, at) => (Math.abs(weight) < SMALLEST_WEIGHT ? [] : [at, Math.round(weight * 100)]));
-  return pairs.length ? [feature, ...pairs].join() : [];
+  const pairs = [...weights].flatMap((weight, at) =>
+    Math.abs(weight) < SMALLEST_WEIGHT ? [] : [at, Math.round(weight * 100)],
+  );
+  return pairs.length || isCommon(feature) ? [feature, ...pairs].join() : [];
 });
 const packed = JSON.stringify({ intents, table: entries.join(';') });
 writeFileSync(new URL('weights.json', FOLDER), packed);

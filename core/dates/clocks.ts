@@ -4,14 +4,14 @@ import { rule, type Clock, type Period, type Rule, type Scene } from './rule';
 const PERIOD = '(morning|afternoon|evening|night)';
 const SHADE = '(?:(?:early|late|later|mid)[ -])?';
 const HOUR =
-  '(?:\\d\\d?(?:(?:[:.]| |-(?=[0-5]\\d ?(?![ap]m)))[0-5]\\d(?::\\d\\d)?(?!\\d|st|nd|rd|th|[:/]\\d))?|\\d{3,4}(?= ?[ap]m))';
+  '(?:\\d\\d?(?:(?:[:.]| |-(?=[0-5]\\d ?(?![ap]m)))[0-5]\\d(?::\\d\\d)?(?!\\d|st|nd|rd|th|[:/]\\d))?|\\d\\d?[0-5]\\d(?= ?[ap]m)|[1-9](?:00|15|30|45))';
 const FRACTION =
   '(?:(?:a )?quarter (?:past|after|to|till)|half(?: past)?|\\d\\d?(?: minutes?)? (?:past|after)|\\d\\d? minutes? (?:to|till)) ';
 const CLOCK = `((?:${FRACTION})?(?:(?:12 )?(?:noon|mid ?day|midnight)|${HOUR}(?: ?o'? ?clock)?(?: ?[ap]m)?(?:-?ish)?))`;
 const AT = '(?:(?:at|by|around|about|before|@|starting (?:at|from)) (?:around |about )?)';
 const UNTIL = '(?: (?:to|until|till|til|through) | ?[-–] ?)';
 const NUMBER_ENDS =
-  /^\s*($|[,.!?;]|(to|on|in|for|and|with|that|about|at|please|called|named|label+ed|every|each|daily|this|next|today|tomorrow|tonight|so|instead|sharp|then|the|from|until|weekdays?|weekends?|\w+days?)\b)/;
+  /^\s*($|[,.!?;]|(to|on|in|for|and|with|that|about|at|please|remind|called|named|label+ed|every|each|daily|this|next|today|tomorrow|tonight|so|instead|sharp|then|the|from|until|weekdays?|weekends?|\w+days?)\b)/;
 const DAY_FOLLOWS =
   /^ (today|tomorrow|tonight|this (morning|afternoon|evening)|in the (morning|afternoon|evening)|at night)/;
 
@@ -42,7 +42,9 @@ export const CLOCK_RULES: Rule[] = [
     const periodFollows = /^ (in the|at night|this)/.test(scene.text.slice(scene.end));
     const implied = dayFollows(scene) && (periodFollows || /^\d\d?[ -]\d\d$/.test(said));
     const introduced = (at && at !== 'about ') || scene.expected;
-    const clock = (isPlainly(said) || implied || (introduced && endsThere(scene))) && readClock(said);
+    const clock =
+      (isPlainly(said) || implied || (introduced && endsThere(scene)) || (at?.startsWith('at') && scene.expected)) &&
+      readClock(said);
     return clock ? { clock } : undefined;
   }),
   rule(`(from |at )?${CLOCK}${UNTIL}${CLOCK}|(between )${CLOCK} and ${CLOCK}`, (groups, scene) => {

@@ -36,7 +36,8 @@ function continued(heard: Heard, memory: Memory | undefined, isRequest: boolean)
   const slot = memory.asks && fits(memory.asks, heard) ? memory.asks : change && 'change';
   if (!slot) return undefined;
   const isFreeText = slot === 'title' || slot === 'person';
-  const answers = [...memory.answers, { slot, text: isFreeText ? heard.text : (change ?? heard.text) }];
+  const text = isFreeText ? heard.text : (change ?? heard.text);
+  const answers = [...memory.answers, { slot, text: slot === 'which' ? text.replace(/ one$/i, '') : text }];
   return { skill, heard: { ...rehear(heard, memory.said), earlier: memory.earlier, answers } };
 }
 

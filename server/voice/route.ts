@@ -75,6 +75,7 @@ export function guess(heard: Heard): Request {
   for (const { intent, chance } of classify(heard.said)) {
     const skill = skillFor(intent);
     if (!skill || chance < LEAST_CHANCE) break;
+    if (skill.cue && /^(?:did|have|has|was|were|why|who|where|how (?:do|does|did))\b/.test(heard.words)) continue;
     if (!skill.cue || (chance >= LEAST_CHANCE_TO_ACT && skill.cue.test(heard.words))) return { skill, heard };
   }
   return { skill: other, heard };

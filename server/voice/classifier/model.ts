@@ -12,6 +12,9 @@ export function unpack({ intents, table }: { intents: string[]; table: string })
   return { intents, features: new Map(lines.map(([feature = '', ...pairs]) => [feature, pairs.map(Number)])) };
 }
 
+/** Most training sentences are unsupported requests, far more than the assistant hears. */
+const OTHER_HANDICAP = 1;
+
 export function softmax(scores: number[]): number[] {
   const top = Math.max(...scores);
   const powers = scores.map((score) => Math.exp(score - top));
@@ -29,6 +32,6 @@ export function rank({ intents, features }: Weights, present: string[]): { inten
       scores[position] = (scores[position] ?? 0) + ((pairs[at + 1] ?? 0) / 100) * strengthOf(feature);
     }
   }
-  const chances = softmax(scores);
+  const chances = softmax(scores.map((score, at) => score - (intents[at] === 'other' ? OTHER_HANDICAP : 0)));
   return intents.map((intent, at) => ({ intent, chance: chances[at] ?? 0 })).sort((a, b) => b.chance - a.chance);
 }

@@ -33,6 +33,7 @@ const CHANGE =
 export function correctionIn(text: string): string | undefined {
   const change = text.replace(CHANGE, '').replace(/,? instead$/i, '');
   const isRename = /^(?:call|name|rename) it /i.test(change);
+  if (/^(?:that|it|this|i|not|thanks?)\b/i.test(change)) return undefined;
   return change && (change !== text || isRename) ? change : undefined;
 }
 

@@ -140,6 +140,8 @@ export function readDeviceCommand(
   const named = NOUNS.find(([, noun]) => noun.test(said));
   const words = (named ? said.replace(named[1], ' ') : said)
     .replace(/\b(?:so|because|since) (?:that )?(?:i|it|my)\b.*/, '')
+    .replace(/^can (?=the|my)/, '')
+    .replace(/\b1 met(?:er|re) (\d\d)\b/, '1$1 cm')
     .replace(/\bhalf an inch\b/, '0.5 inch')
     .replace(/\ban inch\b/, '1 inch')
     .replace(/\ba couple(?: of)?\b/, '2')
@@ -151,7 +153,12 @@ export function readDeviceCommand(
   const numbers = tokens.filter((token) => /^\d+(\.\d+)?$/.test(token)).map(Number);
   if (numbers.length > 1 || tokens.filter((token) => !VOCABULARY.has(token)).length > numbers.length) return undefined;
   const isRemark = /\b(?:is|it's|like)\b/.test(words) && !/\btoo\b|^i like the/.test(words);
-  if (isRemark || /^i (?!want|need)|\bstop (?:by|at)\b|^(?:go|get) (?:back )?(?:to|on|off) (?:my|the)$/.test(words))
+  if (
+    isRemark ||
+    /^i (?!want|need)|\bstop (?:by|at)\b|\b(?:it|that|this) (?:down |up |back )?(?:on|at|by|off) (?:my|the)$|^(?:go|get) (?:back )?(?:to|on|off) (?:my|the)$/.test(
+      words,
+    )
+  )
     return undefined;
 
   const isStop = /\b(?:stop|stopping|halt|freeze)\b/.test(words);

@@ -16,7 +16,10 @@ const KIND_WORDS: [ReadingKind, RegExp][] = [
   ['water', /\b(?:water|drank|drunk)\b/],
   ['sittingMin', /\b(?:sat|sit|sitting|seated)\b/],
   ['standingMin', /\b(?:stood|stand|standing)\b/],
-  ['activeMin', /\b(?:activ(?:e|ity)|exercis\w+|walk\w*|work(?:ed|ing)? ?out|ran|run|running|jog\w*|cycl\w+|yoga|swim\w*|swam)\b/],
+  [
+    'activeMin',
+    /\b(?:activ(?:e|ity)|exercis\w+|walk\w*|work(?:ed|ing)? ?out|ran|run|running|jog\w*|cycl\w+|yoga|swim\w*|swam)\b/,
+  ],
 ];
 
 /** Each spoken unit, with the stored unit and how many of those it is. */
@@ -43,13 +46,18 @@ export function measure(kind: ReadingKind, said: string, system: UnitSystem): Me
   const seconds = usual === 'min' ? durationIn(said.replace(/(\d) \w+ (minutes)/, '$1 $2')) : undefined;
   if (seconds) return { kind, value: roundTo(seconds / 60, 1), unit: 'min' };
   const words = said
+    .replace(/\b(\d{2,3}) (\d)\b/, kind === 'temperature' ? '$1.$2' : '$&')
     .replace(/\bhalf an? /, '0.5 ')
     .replace(/\b(?:an?|another) (?=glass|cup|bottle|lit)/, '1 ')
     .replace(/(\d)(?=[a-z°])/g, '$1 ');
   const [, large, name, small = 0] = /([\d.]+) (stones?|feet|foot|ft)(?: (?:and )?([\d.]+))?/.exec(words) ?? [];
   if (name) {
     const isStone = name.startsWith('stone');
-    return { kind, value: roundTo(Number(large) * (isStone ? 14 : 12) + Number(small), 2), unit: isStone ? 'lb' : 'in' };
+    return {
+      kind,
+      value: roundTo(Number(large) * (isStone ? 14 : 12) + Number(small), 2),
+      unit: isStone ? 'lb' : 'in',
+    };
   }
   const value = Number(/\d+(?:\.\d+)?/.exec(words.replace(/(\d),(\d{3})/, '$1$2'))?.[0]);
   if (Number.isNaN(value)) return undefined;

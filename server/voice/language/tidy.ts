@@ -28,9 +28,9 @@ const WITHDRAWN =
 const NEGATED =
   /^(?:no,? )?(?:please )?(?:do not|don'?t|never|not|no need|i (?:don'?t|do not|didn'?t|did not|won'?t|wasn'?t|never))\b/;
 const STILL_A_REQUEST =
-  /\b(?:forget|let me miss|know|understand|remember)\b|\balarm\b.*\b(?:tomorrow|any ?more)\b|\b(?:remind|nag|disturb) me for\b|^do not disturb/;
+  /\b(?:forget|let me miss|know|understand|remember)\b|\balarm\b.*\b(?:tomorrow|any ?more)\b|\b(?:remind|nag|disturb) me for\b|^do not disturb|\b(?:will (?:it|we)|is it|what)\b/;
 const REPORTED =
-  /^(?:i|we|he|she|they|someone|somebody) (?:(?:have|had|just|already|also|finally) )*(?:set(?! up my)|added|put|scheduled|booked|created|cancell?ed|moved|raised|lowered|started|stopped|turned|texted|messaged|logged|reminded|deleted|said|told|used to|(?:was|were) going to)\b(?!.*\b(?:what|when|can you|please|remind me|tell me|cancel|remove|delete)\b)/;
+  /^(?:i|we|he|she|they|someone|somebody) (?:(?:have|had|just|already|also|finally) )*(?:set(?! up my)|added|put|scheduled|booked|created|cancell?ed|moved|raised|lowered|started|stopped|turned|texted|messaged|logged|reminded|deleted|said|told|used to|was(?! active)|(?:was|were) going to)\b(?!.*\b(?:what|when|can you|please|remind me|tell me|cancel|remove|delete)\b)/;
 
 export const isWithdrawn = (words: string): boolean => WITHDRAWN.test(words);
 
@@ -39,6 +39,6 @@ export const isIdleTalk = (words: string): boolean =>
   (NEGATED.test(words) && !STILL_A_REQUEST.test(words)) || REPORTED.test(words);
 
 export const isQuestion = (words: string): boolean =>
-  /^(?:what|whats|when|where|which|who|why|how|is|are|was|were|am|do (?:i|we|you)|does|did|have i|has|should)\b/.test(
+  /^(?:what|whats|when|where|which|who|why|how|is|are|was|were|am|do (?:i|we|you)|does|did|have (?:i|you)|has|should)\b/.test(
     words,
   );

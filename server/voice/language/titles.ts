@@ -2,13 +2,18 @@ import { foldText } from '@/core/models/lookup';
 import { answerFor, type Heard } from '../skill';
 import { digitsOf, lastWordSaid } from './corrections';
 import { trimTitle } from './tidy';
+import { mentionsIn } from './when';
 
 export const MAX_TITLE_LENGTH = 100;
 const SMALL_WORDS = new Set('a an the my our to of for with on in at and that this it one about'.split(' '));
 
 /** The title as said, as answered, or as renamed by "call it …". */
 export function titleOf(heard: Heard, said: string): string {
-  const renames = heard.answers.flatMap(({ text }) => /^(?:call|name|rename) it (.+)/i.exec(text)?.[1] ?? []);
+  const renames = heard.answers.flatMap(({ slot, text }) => {
+    const isOtherDetail =
+      mentionsIn(heard, text, true).length > 0 || /priority|urgent|important|hour|minute|every/i.test(text);
+    return /^(?:call|name|rename) it (.+)/i.exec(text)?.[1] ?? (slot === 'change' && !isOtherDetail ? text : []);
+  });
   return trimTitle(lastWordSaid(renames.at(-1) ?? said));
 }
 

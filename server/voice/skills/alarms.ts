@@ -10,15 +10,19 @@ import { answerFor, type Heard, type Skill } from '../skill';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const SETTING =
-  /^(?:(?:set|create|add|make|put|schedule|new|i need|i want|give me)(?: up| me)?(?: an?| my| the| another)?(?: new| daily| weekday| weekend| wake[- ]up| [\d:]+(?: \d\d)?(?: ?[ap]m)?)? alarm\b(?! clock to| system| batter| code)|alarm (?:for|at) |wake me\b)/;
-const LABEL = /\b(?:called|named|label+ed|to remind me(?: to| of| about)?) (.+)|\balarm\b.*?\b(?:for|to(?! wake| go off| ring)) (?!me\b)([a-z].+)/i;
+  /^(?:(?:set|create|add|make|put|schedule|new|i need|i want|give me(?= an))(?: up| me)?(?: an?| my| the| another)?(?: new| daily| weekday| weekend| wake[- ]up| [\d:]+(?: \d\d)?(?: ?[ap]m)?)? alarm\b(?! clock to| system| batter| code)|alarm (?:for|at) |wake me\b|set a wake[- ]up call)/;
+const LABEL =
+  /\b(?:called|named|label+ed|to remind me(?: to| of| about)?) (.+)|\balarm\b.*?\b(?:for|to(?! wake| go off| ring)) (?!me\b)([a-z].+)/i;
 
 const sayAlarm = ({ time, repeatDays, date }: Pick<Alarm, 'time' | 'repeatDays' | 'date'>, today: string): string =>
   `${sayTime(time)} ${repeatDays.length ? sayWeekdays(repeatDays) : date ? sayDay(date, today) : ''}`.trim();
 
 async function comingAlarms({ services, user, now, timeZone }: Heard): Promise<Alarm[]> {
   const alarms = await services.records.find(user.id, alarmModel);
-  return alarms.filter(({ enabled, repeatDays, date, time }) => enabled && (repeatDays.length || !date || toInstant(date, time, timeZone) > now));
+  return alarms.filter(
+    ({ enabled, repeatDays, date, time }) =>
+      enabled && (repeatDays.length || !date || toInstant(date, time, timeZone) > now),
+  );
 }
 
 export const createAlarm: Skill<'createAlarm'> = {
@@ -39,8 +43,15 @@ export const createAlarm: Skill<'createAlarm'> = {
     const { time } = moment;
     const here = toLocal(heard.now, heard.timeZone);
     const date = !day && isMorning ? (time > here.time ? here.date : shiftDate(here.date, 1)) : moment.date;
-    if (!repeat && toInstant(date, time, heard.timeZone) <= heard.now) return { reply: 'That time has passed. For when?', asks: 'when' };
-    const repeatDays = !repeat ? [] : repeat.frequency === 'DAILY' ? EVERY_DAY : repeat.days.length ? repeat.days : [weekdayOf(date)];
+    if (!repeat && toInstant(date, time, heard.timeZone) <= heard.now)
+      return { reply: 'That time has passed. For when?', asks: 'when' };
+    const repeatDays = !repeat
+      ? []
+      : repeat.frequency === 'DAILY'
+        ? EVERY_DAY
+        : repeat.days.length
+          ? repeat.days
+          : [weekdayOf(date)];
     const label = trimTitle(LABEL.exec(rest)?.slice(1).find(Boolean) ?? '').slice(0, MAX_TITLE_LENGTH);
     return {
       record: { time, repeatDays, label, ...(!repeat && { date }) },
@@ -51,10 +62,13 @@ export const createAlarm: Skill<'createAlarm'> = {
 
 export const listAlarms: Skill<'listAlarms'> = {
   intent: 'listAlarms',
+  claims: ({ words }) => /^(?:list|show|report|read|check)\b.*\balarms?\b|^alarm (?:status|settings)/.test(words),
   async respond(heard) {
     const alarms = await comingAlarms(heard);
     const said = sayList(alarms.map((alarm) => sayAlarm(alarm, heard.today)));
-    return { reply: alarms.length ? `You have ${sayCount(alarms.length, 'alarm')}: ${said}.` : 'You have no alarms set.' };
+    return {
+      reply: alarms.length ? `You have ${sayCount(alarms.length, 'alarm')}: ${said}.` : 'You have no alarms set.',
+    };
   },
 };
 
@@ -67,17 +81,24 @@ function ringsAt({ time, date, repeatDays }: Alarm, { clock, day, period }: Part
 
 export const cancelAlarm: Skill<'cancelAlarm'> = {
   intent: 'cancelAlarm',
-  claims: ({ words }) => /^(?:cancel|delete|remove|clear|disable|turn off|switch off) (?!.*\b(?:fire|car|smoke|house|security|drill|task|list)\b).*\balarms?\b/.test(words),
+  claims: ({ words }) =>
+    /^(?:cancel|delete|remove|take away|get rid of|clear|disable|turn off|switch off) (?!.*\b(?:fire|car|smoke|house|security|drill|task|list)\b).*\balarms?\b/.test(
+      words,
+    ),
   cue: /alarm|wake/,
   async respond(heard) {
     const words = answerFor(heard, 'which', 'change')?.toLowerCase() ?? heard.words;
-    const { parts } = readWhen(heard, words.replace(/\b(?:my|the) (?=\d)/, 'at ').replace(/ alarms?/, ''), { expectsTime: true, slots: [] });
+    const { parts } = readWhen(heard, words.replace(/\b(?:my|the) (?=\d)/, 'at ').replace(/ alarms?/, ''), {
+      expectsTime: true,
+      slots: [],
+    });
     const timed = (await comingAlarms(heard)).filter((alarm) => ringsAt(alarm, parts));
     const labelled = timed.filter(({ label }) => stems(label).some((stem) => stems(words).includes(stem)));
     const alarms = labelled.length ? labelled : timed;
     const said = alarms.map((alarm) => sayAlarm(alarm, heard.today));
     if (!alarms.length) return { reply: "I can't find such an alarm." };
-    if (alarms.length > 1 && !/\b(?:all|alarms|both|every)\b/.test(words)) return { reply: `Which one: ${sayChoices(said)}?`, asks: 'which' };
+    if (alarms.length > 1 && !/\b(?:all|alarms|both|every)\b/.test(words))
+      return { reply: `Which one: ${sayChoices(said)}?`, asks: 'which' };
     return {
       record: { alarms: alarms.map(({ id, time, label }) => ({ id, time, label })) },
       reply: `Cancel the ${alarms.length > 1 ? 'alarms' : 'alarm'} for ${sayList(said)}?`,

@@ -12,15 +12,20 @@ import { sayClashes } from './create-event';
 import { LOOK_AHEAD_MS, sayOccurrence } from './list-events';
 
 const MOVING = /\b(?:move|reschedule|postpone|push|shift|delay|bring|change)\b/;
-const REMOVING = /\b(?:cancel\w*|delete|remove|erase|clear|drop|scrap|call off|rid|wipe|off)\b/;
-const GENERIC = /\b(?:move|reschedule|postpone|push|shift|delay|bring|change|cancel|delete|remove|erase|clear|drop|call off|back|forward|from|calendar|schedule|next|event|take|off|all|events)\b/g;
-const EVENT_WORD = /\b(?:meeting|appointment|event|calendar|stand-?up|review|interview|o'?clock)\b/;
-const NEW_TIME = /^(.*?) (?:to|until|till) (?=\d|tomorrow|today|next|this|the \d|noon|half|quarter|(?:mon|tues|wednes|thurs|fri|satur|sun)day|[a-z]+ \d)(.*)$/;
+const REMOVING = /\b(?:cancel\w*|delete|remove\w*|deleted|erase|clear|drop|scrap|call off|rid|wipe|off)\b/;
+const GENERIC =
+  /\b(?:move|reschedule|postpone|push|shift|delay|bring|change|cancel|delete|remove|erase|clear|drop|call off|back|forward|from|calendar|schedule|next|event|take|off|all|events)\b/g;
+const EVENT_WORD = /\b(?:meeting|appointment|event|calendar|stand-?up|review|interview|call|lunch|o'?clock)\b/;
+const NEW_TIME =
+  /^(.*?) (?:to|until|till) (?=\d|tomorrow|today|next|this|the \d|noon|half|quarter|(?:mon|tues|wednes|thurs|fri|satur|sun)day|[a-z]+ \d)(.*)$/;
 const SHIFT = / (?:(?:back|forward|up|by) )*(?:half an|an?|\d+) (?:hours?|minutes?).*/;
 
 async function candidates(heard: Heard, subject: string): Promise<Occurrence[]> {
   const { services, user, now, timeZone, today } = heard;
-  const described = `${subject} ${digitsOf(answerFor(heard, 'which') ?? '')}`.replace(/'s\b/g, '').replace(/\b(?:my|the) (?=\d+(?!\d|th|st|nd|rd))/, 'at ').replace(/\b(?:my|the) /g, '');
+  const described = `${subject} ${digitsOf(answerFor(heard, 'which') ?? '')}`
+    .replace(/'s\b/g, '')
+    .replace(/\b(?:my|the) (?=\d+(?!\d|th|st|nd|rd))/, 'at ')
+    .replace(/\b(?:my|the) /g, '');
   const { parts, rest } = readWhen(heard, described.trim(), { slots: [] });
   const { day, clock } = parts;
   const [from, to] = day ? instantsOf(oneDay(day, today), timeZone) : [now, now + LOOK_AHEAD_MS];
@@ -40,7 +45,8 @@ async function candidates(heard: Heard, subject: string): Promise<Occurrence[]> 
 function newStart(heard: Heard, { startMs }: Occurrence, target: string): number | undefined {
   const old = toLocal(startMs, heard.timeZone);
   const { parts, moment } = readWhen(heard, target, { expectsTime: true, slots: ['newTime', 'change'] });
-  if (moment) return toInstant(parts.day || parts.inMinutes ? moment.date : old.date, moment.time ?? old.time, heard.timeZone);
+  if (moment)
+    return toInstant(parts.day || parts.inMinutes ? moment.date : old.date, moment.time ?? old.time, heard.timeZone);
   const seconds = durationIn(heard.words);
   return seconds && startMs + seconds * 1000 * (/\b(?:forward|earlier|up)\b/.test(heard.words) ? -1 : 1);
 }
@@ -59,11 +65,15 @@ export const changeEvent: Skill<'changeEvent'> = {
     const [event, ...others] = await candidates(heard, subject);
     if (!event) return { reply: "I can't find that event on your calendar." };
     if (others.length) {
-      return { reply: `Which one: ${sayChoices([event, ...others].map((one) => sayOccurrence(one, heard)))}?`, asks: 'which' };
+      return {
+        reply: `Which one: ${sayChoices([event, ...others].map((one) => sayOccurrence(one, heard)))}?`,
+        asks: 'which',
+      };
     }
     const { eventId, title } = event;
     const occurrence = { eventId, title, occurrenceStart: event.start };
-    if (!isMove) return { record: { ...occurrence, action: 'cancel' }, reply: `Cancel ${sayOccurrence(event, heard)}?` };
+    if (!isMove)
+      return { record: { ...occurrence, action: 'cancel' }, reply: `Cancel ${sayOccurrence(event, heard)}?` };
     if (event.allDay) return { reply: `${title} lasts all day. Move it in the calendar.` };
     const start = newStart(heard, event, target);
     if (!start) return { reply: 'To when?', asks: 'newTime' };

@@ -18,12 +18,12 @@ const OPENING = new RegExp(
     "^(?:add|create|make|set(?: up)?|new|put in|give me|i need|i want|i'd like)(?: me)?(?: an?| another)?(?: new)? (?:task|to[- ]?do|reminder)(?: item)?\\b(?! list)(?: for me)?",
     `^(?:add|put) (?:to|on) (?:my |the )?${TODO_LIST}`,
     '^(?:task|to[- ]?do|reminder)[:,]',
-    "^(?:remind me|(?:don'?t|do not) (?:let me )?forget|remember(?= to)|note to self|make sure i(?: remember)?)\\b",
+    "^(?:remind me|(?:don'?t|do not) (?:let me )?forget|remember(?= to)|make a note(?= to)|note to self|make sure i(?: remember)?)\\b",
   ].join('|'),
   'i',
 );
 const CLOSING = new RegExp(
-  `^(?:add|put|place|include|stick|write|jot)(?: down)? (.+?) (?:(?:to|on|onto|in) (?:my |the )?${TODO_LIST}|as an? (?:task|to[- ]?do))\\b(.*)`,
+  `^(?:add|put|place|include|stick|write|jot|list)(?: down)? (.+?) (?:(?:to|on|onto|in) (?:my |the )?${TODO_LIST}|as an? (?:task|to[- ]?do))\\b(.*)`,
   'i',
 );
 const LOOSE_OPENING = new RegExp(

@@ -7,7 +7,8 @@ import { sayInstant } from '../language/phrasing';
 import { readWhen } from '../language/when';
 import { answerFor, type Heard, type Skill } from '../skill';
 
-const NAME = '(?:resting |body |current )?(?:heart ?rate|pulse|temperature|temp|weight|height|waist|hips?|chest|body ?fat|water)(?: size| measurement| intake)?';
+const NAME =
+  '(?:resting |body |current )?(?:heart ?rate|pulse|temperature|temp|weight|height|waist|hips?|chest|body ?fat|water)(?: size| measurement| intake)?';
 const FORMS = [
   /^(?:log|record|track)\b|\b(?:log|record) (?:that|it)$/,
   new RegExp(`^(?:add|save|enter|note|put|update|set)(?: down| in)? (?:my |a )?${NAME}(?: of| as| to| at| is)? \\d`),
@@ -15,7 +16,7 @@ const FORMS = [
   new RegExp(`^(?:my )?${NAME}(?: today| now| this morning)?(?: is| was|'s| reads|[:,])?(?: about| at| now)? \\d`),
   /^i(?: just)? (?:weigh|weighed(?: in at)?)(?: about)? \d|^i(?:'m| am) [\d.]+ ?(?:kg|kilo\w+|pounds|.* tall)$|^i have a (?:temperature|fever) of \d/,
   /^(?:i(?:'ve| have)? )?(?:just )?(?:drank|drunk|had) .*\b(?:water|ml|glass(?:es)?)$|^i (?:just )?drank .* water\b/,
-  /^i(?:'ve| have)?(?: just)? (?:walked|exercised|worked out|ran|cycled|sat|stood|did)\b.*\b(?:minutes|hours?)\b(?: of \w+)?(?: today)?$/,
+  /^i(?:'ve| have)?(?: just)? (?:was active|been (?:sitting|standing|walking|active)|walked|exercised|worked out|ran|cycled|sat|stood|did)\b.*\b(?:minutes|hours?)\b(?: of \w+)?(?: today)?$/,
 ];
 const OTHER_DRINK = /\b(?:wine|beer|coffee|tea|juice|milk|soda)\b/;
 
@@ -31,7 +32,8 @@ function takenAt(heard: Heard): { at?: string; rest: string } {
 
 export const logHealth: Skill<'logHealth'> = {
   intent: 'logHealth',
-  claims: ({ words }) => kindIn(words) !== undefined && !OTHER_DRINK.test(words) && FORMS.some((form) => form.test(words)),
+  claims: ({ words }) =>
+    kindIn(words) !== undefined && !OTHER_DRINK.test(words) && FORMS.some((form) => form.test(words)),
   respond(heard) {
     const kind = kindIn(heard.words);
     if (!kind) return { reply: "I don't know that kind of reading." };
@@ -39,7 +41,11 @@ export const logHealth: Skill<'logHealth'> = {
     // In "weight at 80" the number is no time of day.
     const { at, rest } = takenAt({ ...heard, words: heard.words.replace(/\bat (?=[\d. ]+$)/, '') });
     const answer = digitsOf(answerFor(heard, 'amount', 'change') ?? '');
-    const said = !answer ? rest : /[a-z]/.test(answer) || !/\d/.test(rest) ? answer : rest.replace(/\d[\d.]*(?: \d+)?/, answer);
+    const said = !answer
+      ? rest
+      : /[a-z]/.test(answer) || !/\d/.test(rest)
+        ? answer
+        : rest.replace(/\d[\d.]*(?: \d+)?/, answer);
     const reading = measure(kind, joinHundreds(said), heard.user.units);
     if (!reading) return { reply: kind === 'water' ? 'How much water?' : `What was your ${name}?`, asks: 'amount' };
     const [problem] = Object.values(checkMeasurement(reading) ?? {});

@@ -7,6 +7,7 @@ import { answerFor, type Heard, type Skill } from '../skill';
 const MEMO = '(?:list|memo|checklist|notes?)';
 const ADD = '(?:add|put|place|include|stick|write|jot|note)(?: down)?';
 const FORMS = [
+  '^(?:make|take|add) a (?:note|memo)\\b(?! to | item)[:,]?(?<items>.*)',
   `^${ADD} (?:an? )?(?:new )?(?:memo|checklist|list) item\\b[:,]?(?<items>.*)`,
   `^${ADD} (?:to|on) (?:my |the |our )?(?<memo>.*?) ?${MEMO}\\b[:,]?(?<items>.*)`,
   `^${ADD} (?<items>.+) (?:to|on|onto|in) (?:my|the|our|a) ${MEMO} (?:called|named|for) (?<memo>.+)`,
@@ -19,7 +20,8 @@ const MAX_MEMOS = 200;
 const MAX_ITEM_LENGTH = 500;
 const MAX_ITEMS_READ = 12;
 
-const memosOf = ({ services, user }: Heard): Promise<Memo[]> => services.records.find(user.id, memoModel, { descending: true, limit: MAX_MEMOS });
+const memosOf = ({ services, user }: Heard): Promise<Memo[]> =>
+  services.records.find(user.id, memoModel, { descending: true, limit: MAX_MEMOS });
 
 /** Every word of the name must be in the title: "office party" is not "office supplies". */
 function named(memos: Memo[], name: string): Memo | undefined {
@@ -64,6 +66,10 @@ export const readMemo: Skill<'readMemo'> = {
       return { reply: `${missing}You have ${sayList(memos.map(({ title }) => title))}. Which one?`, asks: 'which' };
     }
     const left = memo.items.filter(({ checked }) => !checked).map(({ text }) => text);
-    return { reply: left.length ? `${memo.title}: ${sayList(left, left.length, MAX_ITEMS_READ)}.` : `Nothing is left on ${memo.title}.` };
+    return {
+      reply: left.length
+        ? `${memo.title}: ${sayList(left, left.length, MAX_ITEMS_READ)}.`
+        : `Nothing is left on ${memo.title}.`,
+    };
   },
 };

@@ -5,12 +5,16 @@ import { MAX_TITLE_LENGTH } from '../language/titles';
 import type { Skill } from '../skill';
 
 const MAX_SECONDS = 24 * 3600;
-const LABEL = /\b(?:called|named|label+ed|for (?:the|my)) ([a-z ]+?)(?: for .*)?$|\b(?:an?|the) (?!new|second|minute|hour)([a-z]+) timer/;
+const LABEL =
+  /\b(?:called|named|label+ed|for (?:the|my)) ([a-z ]+?)(?: for .*)?$|\b(?:an?|the) (?!new|second|minute|hour)([a-z]+) timer/;
 
 export const setTimer: Skill<'setTimer'> = {
   intent: 'setTimer',
-  claims: ({ words }) => /^(?:(?:set|start|create|make|new|give me|put on)\b(?: [\w.-]+){0,6} (?:timer|countdown)\b|timer\b,? (?:for )?\d|\d+[ -]\w+ timer$)/.test(words),
-  cue: /time|count|minute|second|hour/,
+  claims: ({ words }) =>
+    /^(?:(?:set|start|create|make|new|give me|put on)\b(?: [\w.-]+){0,6} (?:timer|countdown)\b|.*\btimer\b,? for \d|timer\b,? \d|\d+[ -]\w+ timer$)/.test(
+      words,
+    ),
+  cue: /time|count|(?:tell|know|alert|notify|when).*(?:minute|second|hour)/,
   respond(heard) {
     const seconds = secondsAsked(heard);
     if (!seconds) return { reply: 'For how long?', asks: 'amount' };
