@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { shiftDate, toLocal } from '../core/time';
-import { button, expect, openAs, openTab, test } from './fixtures';
+import { button, expect, openAs, openTab, say, test } from './fixtures';
 
 const AUDIO_URL = 'https://audio.example.com/bulletin.wav';
 
@@ -93,4 +93,19 @@ test('a subscription leads the feed, and its audio resumes after a restart', asy
   await page.getByRole('slider', { name: 'Position' }).fill('119');
   await expect(button(page, 'Market bulletin, 0:00 / 2:00')).toBeVisible();
   await expect(button(page, 'Play')).toBeVisible();
+});
+
+test('"play the news" starts the newest bulletin', async ({ page, open, office }) => {
+  const editor = await office.signIn('editor@example.com');
+  const item = { title: 'Morning news', category: 'news', url: AUDIO_URL, durationSec: 120 };
+  await editor.api.put(`/audio-items/${randomUUID()}`, { ...item, updatedAt: new Date().toISOString() });
+  await office.setSwitches({
+    cannedVoice: { intent: 'playAudio', record: { action: 'play', category: 'news' }, reply: '' },
+  });
+  await serveAudio(page);
+  await open('discover');
+  await say(page, 'play the news');
+  await expect(page.getByText('Playing Morning news.')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(button(page, /^Morning news, 0:(?!00)\d\d \/ 2:00/)).toBeVisible();
 });

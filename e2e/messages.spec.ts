@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { ForkedMember } from '../server/testing/stand-in-process';
-import { button, expect, openAs, test } from './fixtures';
+import { button, expect, openAs, say, test } from './fixtures';
 
 const updatedAt = () => new Date().toISOString();
 
@@ -97,4 +97,23 @@ test('a long thread loads older messages as it scrolls', async ({ page, open, of
     await page.mouse.wheel(0, -1500);
     await expect(page.getByText('Note 1.')).toBeAttached({ timeout: 500 });
   }).toPass();
+});
+
+test('a spoken message is sent only after its chip', async ({ page, open, office, member }) => {
+  const colleague = await office.signIn();
+  await colleague.api.patch('/me', { displayName: 'Front desk' });
+  await post(colleague, await startChat(member, colleague), 'Where are you?');
+  const record = { to: 'front desk', text: "I'm running late" };
+  await office.setSwitches({ cannedVoice: { intent: 'sendMessage', record, reply: 'Send it?' } });
+  await open();
+  await button(page, 'Messages, 1 unread').click();
+  await expect(button(page, /^Front desk, 1 unread/)).toBeVisible();
+  await button(page, 'Back').click();
+  await say(page, "tell front desk I'm running late");
+  const chip = button(page, /^Send to Front desk\?/);
+  await expect(chip).toBeVisible();
+  expect(await received(colleague)).toHaveLength(1);
+  await chip.click();
+  await expect(page.getByText('Sent to Front desk.')).toBeVisible();
+  expect(await received(colleague)).toContain(record.text);
 });

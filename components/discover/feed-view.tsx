@@ -27,7 +27,7 @@ function FeedLead({ today }: { today: string }): ReactElement {
           ))}
         </Section>
       )}
-      <Card>
+      <Card list={!daily?.isBundled}>
         {daily?.isBundled && (
           <>
             <TipText caption={t('discover.todaysTip')} title={daily.title} body={daily.body} />
