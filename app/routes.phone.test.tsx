@@ -5,7 +5,7 @@ import { navigation } from '@/src/utils/navigation';
 const PLAN_VIEWS = ['calendar', 'todos', 'memos'];
 
 async function expectSound(name: string) {
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
   expect([name, screen.queryAllByText(/ran into a problem|That did not work/).length]).toEqual([name, 0]);
   expect(navigation.getCurrentRoute().name).toBe(name);
 }
