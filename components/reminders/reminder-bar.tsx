@@ -4,16 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Press, Row, Text } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import { RINGS_FOR_MS } from '@/src/reminders/firings';
-import { KINDS } from '@/src/reminders/kinds';
+import { KINDS, urgencyOf } from '@/src/reminders/kinds';
+import { useHasConnectedDesk } from '@/src/store/health/nudges';
 import { answerReminder, dismissReminders, useReminders } from '@/src/store/reminders/state';
 import { colors, radius, space } from '@/src/theme';
 
-/** The latest reminder that has just rung, with its notification's buttons. */
+/** The most pressing reminder that has just rung, with its notification's buttons. */
 export function ReminderBar(): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
   const unanswered = useReminders((state) => state.unanswered);
-  const [reminder, ...others] = unanswered.filter(({ rangAt }) => now - rangAt < RINGS_FOR_MS);
+  const hasDesk = useHasConnectedDesk();
+  const [reminder, ...others] = unanswered
+    .filter(({ rangAt }) => now - rangAt < RINGS_FOR_MS)
+    .sort((one, other) => urgencyOf(other.kind) - urgencyOf(one.kind));
   if (!reminder) return null;
   const { title, body, kind } = reminder;
   const { buttons } = KINDS[kind];
@@ -28,7 +32,7 @@ export function ReminderBar(): ReactElement | null {
           <Text variant="heading" tone="onBright" numberOfLines={2}>
             {title}
           </Text>
-          {!!body && (
+          {!!body && body !== name && (
             <Text variant="caption" tone="onBright" numberOfLines={2}>
               {body}
             </Text>
@@ -51,6 +55,13 @@ export function ReminderBar(): ReactElement | null {
               style={styles.button}
             />
           ))}
+          {kind === 'sitting' && hasDesk && (
+            <Button
+              title={t('reminders.action.raise')}
+              onPress={() => answerReminder(reminder, 'open')}
+              style={styles.button}
+            />
+          )}
         </Row>
       )}
     </View>

@@ -25,3 +25,8 @@ export const KINDS: Record<ReminderKind | 'refill', KindRules> = {
 export function isNudge(kind: ReminderKind | 'refill'): boolean {
   return KINDS[kind].channel === 'health';
 }
+
+/** Of several that ring together, the highest shows first. */
+export function urgencyOf(kind: ReminderKind): number {
+  return kind === 'tip' ? 0 : { health: 1, plan: 2, alarms: 3 }[KINDS[kind].channel];
+}

@@ -69,7 +69,7 @@ export class Scheduler {
       const accepted = await reconcile(notifier, notices, { now, afresh, unknown });
       this.plannedIn = timeZone;
       this.nextAt = Math.min(now + HOUR_MS, ...expected.map(({ when }) => nextFiring(when, now, timeZone) ?? Infinity));
-      const anySet = expected.some(({ kind }) => kind !== 'tip');
+      const anySet = [...expected, ...unanswered].some(({ kind }) => kind !== 'tip');
       return { unanswered, anySet, complete: accepted && !unread.length, nextAt: this.nextAt };
     });
   }

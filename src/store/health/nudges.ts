@@ -3,10 +3,12 @@ import { postureMarkModel } from '@/core/health/posture';
 import { healthReminderModel } from '@/core/health/reminder-settings';
 import { eventModel } from '@/core/plan/event';
 import { DAY_MS } from '@/core/time';
+import { readValue, writeValue } from '../../db/local-values';
 import { t } from '../../i18n';
 import { phoneZone } from '../../platform/locale';
 import type { Reminder, ReminderSource } from '../../reminders/source';
 import { navigation } from '../../utils/navigation';
+import { records } from '../account/current';
 import { usePaired } from '../devices/state';
 import { showToast } from '../feedback';
 import { liveQuery } from '../live';
@@ -19,6 +21,7 @@ import { logGlass } from './readings';
 const TOPICS = [healthReminderModel, postureMarkModel, eventModel];
 const WEEK_MS = 7 * DAY_MS;
 const STANDING_PRESET = 2;
+const LAST_GLASS = 'last-water-nudge-answered';
 
 async function loadNudges(from: number, to: number, timeZone: string): Promise<Nudge[]> {
   const settings = await loadNudgeSettings();
@@ -46,10 +49,19 @@ function wordingOf({ kind, satMinutes }: Nudge): Pick<Reminder, 'title' | 'body'
   };
 }
 
-function hasConnectedDesk(): boolean {
-  return Object.values(usePaired.getState()).some(
-    ({ device, status }) => device.type === 'desk' && status.state === 'connected',
-  );
+function hasConnectedDesk(paired = usePaired.getState()): boolean {
+  return Object.values(paired).some(({ device, status }) => device.type === 'desk' && status.state === 'connected');
+}
+
+export function useHasConnectedDesk(): boolean {
+  return usePaired(hasConnectedDesk);
+}
+
+/** A nudge can be answered both in the bar and on its notification. */
+async function logGlassOnce(nudge: string): Promise<void> {
+  if ((await readValue(records().db, LAST_GLASS)) === nudge) return;
+  await logGlass();
+  await writeValue(records().db, LAST_GLASS, nudge);
 }
 
 export const nudgeReminders: ReminderSource[] = [
@@ -64,8 +76,8 @@ export const nudgeReminders: ReminderSource[] = [
         when: { at: nudge.at },
         ref: String(nudge.at),
       })),
-    async respond(action, _ref, kind) {
-      if (action === 'drank') return void (await logGlass());
+    async respond(action, ref, kind) {
+      if (action === 'drank') return logGlassOnce(ref);
       if (action === 'stood') {
         await noteStand();
         return showToast({ message: t('reminders.nudge.stood') });
