@@ -3,6 +3,11 @@ const project = (platform) => ({
   displayName: platform,
   roots: ['app', 'components', 'src'],
   testMatch: ['**/*.phone.test.{ts,tsx}'],
+  transform: {
+    ...require(`jest-expo/${platform}/jest-preset`).transform,
+    // Metro resolves import() itself; jest cannot.
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   setupFilesAfterEnv: ['<rootDir>/src/testing/phone-fakes.tsx'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
