@@ -99,10 +99,16 @@ export class Connection {
     this.publish({ lostInMotion: false, report: { ...this.status.report, trouble: undefined } });
   }
 
-  async close(): Promise<void> {
+  /** Ends open offers, and any command that has not yet moved anything. */
+  withdraw(): void {
+    this.turn++;
+  }
+
+  /** Stops the device first, unless it may be someone else's. */
+  async close({ leaveRunning = false } = {}): Promise<void> {
     this.closed = true;
     clearTimeout(this.retry);
-    if (this.status.report.moving) await this.stop();
+    if (this.status.report.moving && !leaveRunning) await this.stop();
     if (this.channel) this.lose(this.channel);
   }
 

@@ -25,6 +25,7 @@ export interface LiftProtocol {
 /** The move that all lifts share. It ends on arrival, reversal, stall or fault, and never resumes. */
 export function liftController({ current, report }: DriverContext, lift: LiftProtocol): Controller {
   const height = (): number => current().heightCm ?? NaN;
+  let moves = 0;
 
   async function travel(cm: number, errand: Errand): Promise<void> {
     const began = Date.now();
@@ -52,6 +53,7 @@ export function liftController({ current, report }: DriverContext, lift: LiftPro
   return {
     async run(command, errand) {
       if (command.kind !== 'move') return;
+      moves++;
       report({ moving: true });
       await lift.prepare(errand);
       await sleep(AFTER_STOP_MS);
@@ -63,8 +65,9 @@ export function liftController({ current, report }: DriverContext, lift: LiftPro
       report({ moving: false });
     },
     async stop() {
+      const stopped = moves;
       await lift.halt();
-      report({ moving: false });
+      if (stopped === moves) report({ moving: false });
     },
   };
 }
