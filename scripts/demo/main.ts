@@ -1,3 +1,6 @@
+import { mkdtempSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { AUDIO_CATEGORIES } from '@/core/discover/models';
 import type { PushReply } from '@/core/sync/protocol';
 import { toIso } from '@/core/time';
@@ -26,8 +29,10 @@ async function send(member: Member, method: string, path: string, fields: object
 }
 
 const office = await startStandIn({ EDITORS: EMAIL }, (api) => {
-  const wav = tune();
-  api.get('/demo/tune.wav', (_request, reply) => reply.type('audio/wav').send(wav));
+  // From a file, because seeking needs range requests.
+  const folder = mkdtempSync(join(tmpdir(), 'smart-office-demo-'));
+  writeFileSync(join(folder, 'tune.wav'), tune());
+  api.get('/demo/tune.wav', (_request, reply) => reply.sendFile('tune.wav', folder));
 });
 const [demo, colleague] = [await office.signIn(EMAIL), await office.signIn('colleague@example.com')];
 await send(demo, 'PATCH', '/me', { displayName: 'Demo' });
