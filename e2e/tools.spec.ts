@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
-import { button, expect, test } from './fixtures';
+import { button, expect, say, test } from './fixtures';
+
+/** Home shows it once a reminder is planned, so the clock can then be moved on. */
+const permissionHint = (page: Page) => page.getByText(/Allow notifications, or|blocks notifications/);
 
 async function pickCity(page: Page, search: string, row: RegExp) {
   await page.getByRole('searchbox', { name: 'Search cities' }).fill(search);
@@ -83,4 +86,44 @@ test('a commute needs a city, and shows it', async ({ page, open }) => {
   await pickCity(page, 'london ontario', /^London, Ontario/);
   await button(page, 'Save').click();
   await expect(button(page, /^Office, Leave by .*Weekdays/)).toContainText('London, Canada');
+});
+
+test('a spoken timer rings', async ({ page, open }) => {
+  await page.clock.install();
+  await open();
+  await say(page, 'set a timer for two minutes');
+  await button(page, /^Start a timer for 2 minutes/).click();
+  await expect(page.getByText('Timer started for 2 minutes.')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Cancel timer')).toBeVisible();
+  await expect(permissionHint(page)).toBeVisible();
+  await page.clock.fastForward('02:05');
+  await expect(button(page, 'Timer, Time is up')).toBeVisible();
+  await expect(button(page, 'Cancel timer')).toBeHidden();
+});
+
+test('a spoken alarm rings, can be snoozed, and is then off', async ({ page, open }) => {
+  await page.clock.install();
+  await open();
+  await say(page, 'set an alarm in twenty minutes');
+  await button(page, /^Set an alarm for/).click();
+  await expect(page.getByText(/^Alarm set for/)).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(permissionHint(page)).toBeVisible();
+  await page.clock.fastForward('21:00');
+  await button(page, 'Snooze').click();
+  await expect(page.getByText(/^Snoozed until/)).toBeVisible();
+  await expect(button(page, 'Alarm, Alarm')).toBeHidden();
+  await page.clock.fastForward('10:05');
+  await button(page, 'Alarm, Alarm').click();
+  await expect(page.getByRole('switch', { name: /alarm$/ })).not.toBeChecked();
+});
+
+test('the assistant gives the weather for the chosen city', async ({ page, open }) => {
+  await open('tools/weather');
+  await pickCity(page, 'oslo', /^Oslo/);
+  await expect(page.getByText('Feels like')).toBeVisible();
+  await open();
+  await say(page, "what's the weather like");
+  await expect(page.getByText(/degrees in Oslo/)).toBeVisible();
 });
