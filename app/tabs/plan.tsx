@@ -21,7 +21,17 @@ export function PlanTab({ route }: StaticScreenProps<{ view?: (typeof VIEWS)[num
       title={t('common.tabs.plan')}
       subtitle={t('plan.subtitle')}
       actions={
-        <IconButton icon="search" label={t('plan.search.title')} onPress={() => navigation.navigate('PlanSearch')} />
+        <>
+          {/* The calendar has this button in its own toolbar, and memos are not part of an .ics file. */}
+          {view === 'todos' && (
+            <IconButton
+              icon="swap-vertical"
+              label={t('calendar.files.title')}
+              onPress={() => navigation.navigate('CalendarFiles')}
+            />
+          )}
+          <IconButton icon="search" label={t('plan.search.title')} onPress={() => navigation.navigate('PlanSearch')} />
+        </>
       }
     >
       <View style={styles.switcher}>

@@ -8,7 +8,13 @@ import { phoneZone } from '@/src/platform/locale';
 import { attempt } from '@/src/store/feedback';
 import { dueText } from '@/src/store/plan/todo-text';
 import { addTodo } from '@/src/store/plan/todos';
+import { formatDate } from '@/src/utils/format';
 import { Chip, Column, IconButton, Input, Row } from '../ui';
+
+/** Whether 5/6 is the fifth of June on this phone. */
+function writesDayFirst(): boolean {
+  return formatDate('2001-12-31', { day: 'numeric', month: 'numeric' }).startsWith('31');
+}
 
 export function QuickAdd(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +22,9 @@ export function QuickAdd(): ReactElement {
   const now = useNow();
   const [line, setLine] = useState('');
   const [rejected, setRejected] = useState<QuickPart[]>([]);
-  const quick = line.trim() ? readQuickTodo(line, now, phoneZone(), rejected) : undefined;
+  const quick = line.trim()
+    ? readQuickTodo(line, now, phoneZone(), { rejected, dayFirst: writesDayFirst() })
+    : undefined;
   const meanings = {
     due: t('todos.dueLine', { when: quick && dueText(quick.draft) }),
     priority: t(`todos.priorityLine.${quick?.draft.priority ?? 'med'}`),

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ComponentProps, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  memo,
+  useRef,
+  type ComponentProps,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
@@ -25,7 +32,7 @@ interface Props {
 }
 
 /** Right completes and left deletes. The ring and the menu do the same without a swipe. */
-export function TodoSwipeRow({ todo, now, setScrollEnabled }: Props): ReactElement {
+function SwipeableTodo({ todo, now, setScrollEnabled }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const justSwiped = useRef(false);
@@ -92,6 +99,12 @@ export function TodoSwipeRow({ todo, now, setScrollEnabled }: Props): ReactEleme
     </View>
   );
 }
+
+/** Each reload makes new objects, so rows are compared by their stamp and a tick redraws only what changed. */
+export const TodoSwipeRow = memo(
+  SwipeableTodo,
+  (before, after) => before.todo.updatedAt === after.todo.updatedAt && before.now === after.now,
+);
 
 const styles = StyleSheet.create({
   frame: {

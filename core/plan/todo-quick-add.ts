@@ -1,4 +1,4 @@
-import { findDatePhrase } from '../dates';
+import { findDatePhrase, type DateOptions } from '../dates';
 import type { Priority, TodoDraft } from './todo';
 import { dueFor } from './todo-schedule';
 
@@ -25,7 +25,12 @@ function joined(before: string, after: string): string {
 }
 
 /** Reads a typed line. The words of a rejected part stay in the title, and a title is never left empty. */
-export function readQuickTodo(line: string, now: number, zone: string, rejected: readonly QuickPart[] = []): QuickTodo {
+export function readQuickTodo(
+  line: string,
+  now: number,
+  zone: string,
+  { rejected = [], ...options }: DateOptions & { rejected?: QuickPart[] } = {},
+): QuickTodo {
   const draft: TodoDraft = { title: line.trim() };
   const words: QuickTodo['words'] = {};
 
@@ -42,7 +47,7 @@ export function readQuickTodo(line: string, now: number, zone: string, rejected:
     take('priority', priority.index, priority.index + priority[0].length, { priority: level });
   }
 
-  const phrase = findDatePhrase(draft.title, now, zone);
+  const phrase = findDatePhrase(draft.title, now, zone, options);
   if (phrase) {
     const due = dueFor(phrase.date, phrase.time, zone);
     take('due', phrase.index, phrase.index + phrase.length, { ...due, reminderAt: due.dueAt });

@@ -78,11 +78,11 @@ test('quick add reads a date and a priority, and gives back what is rejected', (
     draft: { title: 'send report', priority: 'high', dueAt, dueOn: null, reminderAt: dueAt },
     words: { priority: 'high priority', due: 'friday 3pm' },
   });
-  assert.deepEqual(readQuickTodo(line, WEDNESDAY, ZONE, ['due']).draft, {
+  assert.deepEqual(readQuickTodo(line, WEDNESDAY, ZONE, { rejected: ['due'] }).draft, {
     title: 'send report friday 3pm',
     priority: 'high',
   });
-  assert.deepEqual(readQuickTodo(line, WEDNESDAY, ZONE, ['due', 'priority']).draft, { title: line });
+  assert.deepEqual(readQuickTodo(line, WEDNESDAY, ZONE, { rejected: ['due', 'priority'] }).draft, { title: line });
 });
 
 test('quick add invents nothing', () => {

@@ -15,6 +15,7 @@ export interface TodoQuery {
   before?: Edge;
   dated?: boolean;
   priority?: Priority;
+  limit: number;
 }
 
 const LIVING = `FROM records WHERE deleted = 0 AND resource = '${todoModel.resource}'`;
@@ -41,24 +42,28 @@ function matching(status: TodoStatus, { since, before, dated, priority }: TodoQu
   ];
 }
 
-export async function countTodos(sql: Sql, query: TodoQuery): Promise<number> {
+function pageSelect(query: TodoQuery): [string, SqlValue[]] {
+  const cut = `ORDER BY span_from ${query.statuses.includes('done') ? 'DESC' : 'ASC'} LIMIT ?`;
   const parts = query.statuses.map((status) => matching(status, query));
-  const [row] = await sql.all<{ total: number }>(
-    `SELECT ${parts.map(([from]) => `(SELECT count(*) ${from})`).join(' + ')} AS total`,
-    parts.flatMap(([, values]) => values),
-  );
-  return row?.total ?? 0;
+  const total = parts.map(([from]) => `(SELECT count(*) ${from})`).join(' + ');
+  const rows = parts.map(([from]) => `SELECT * FROM (SELECT span_from, body ${from} ${cut})`).join(' UNION ALL ');
+  return [
+    `SELECT ${total} AS total, group_concat(body) AS bodies FROM (${rows} ${cut})`,
+    [...parts.flatMap(([, values]) => values), ...parts.flatMap(([, values]) => [...values, query.limit]), query.limit],
+  ];
 }
 
-/** Soonest due first. Done to-dos come latest first. */
-export async function findTodos(sql: Sql, query: TodoQuery, limit: number): Promise<Todo[]> {
-  const page = `ORDER BY span_from ${query.statuses.includes('done') ? 'DESC' : 'ASC'} LIMIT ?`;
-  const parts = query.statuses.map((status) => matching(status, query));
-  const rows = await sql.all<{ body: string }>(
-    `${parts.map(([from]) => `SELECT * FROM (SELECT span_from, body ${from} ${page})`).join(' UNION ALL ')} ${page}`,
-    [...parts.flatMap(([, values]) => [...values, limit]), limit],
+/**
+ * A page and a count for each query: soonest due first, or for done to-dos latest first. They share one statement
+ * because the trip to the database costs more than the reading.
+ */
+export async function findTodoPages(sql: Sql, queries: TodoQuery[]): Promise<{ data: Todo[]; total: number }[]> {
+  const selects = queries.map(pageSelect);
+  const rows = await sql.all<{ total: number; bodies: string | null }>(
+    selects.map(([select]) => select).join(' UNION ALL '),
+    selects.flatMap(([, values]) => values),
   );
-  return rows.map((row) => JSON.parse(row.body));
+  return rows.map(({ total, bodies }) => ({ total, data: JSON.parse(`[${bodies ?? ''}]`) }));
 }
 
 export async function findRemindedTodos(sql: Sql, from: string, to: string): Promise<Todo[]> {

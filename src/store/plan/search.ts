@@ -1,7 +1,8 @@
-import { foldText } from '@/core/models/lookup';
+import { foldText, type RecordQuery } from '@/core/models/lookup';
+import type { Model, Stored } from '@/core/models/model';
 import { eventModel } from '@/core/plan/event';
 import { memoModel, type Memo } from '@/core/plan/memo';
-import { TODO_STATUSES, todoModel, type Todo } from '@/core/plan/todo';
+import { todoModel } from '@/core/plan/todo';
 import { records } from '../account/current';
 import { liveQuery } from '../live';
 
@@ -13,18 +14,21 @@ export interface Found<Item> {
   hasMore: boolean;
 }
 
-function cut<Item>(items: Item[], size: number): Found<Item> {
-  return { items: items.slice(0, size), hasMore: items.length > size };
-}
+const latestIn = (group: string): RecordQuery => ({ group, descending: true });
 
-/** Status by status in index order, so that the scan stops as soon as the page is full. */
-async function searchTodos(search: string, limit: number): Promise<Todo[]> {
-  const todos: Todo[] = [];
-  for (const group of TODO_STATUSES) {
-    const query = { group, search, descending: group === 'done', limit: limit - todos.length };
-    if (query.limit > 0) todos.push(...(await records().find(todoModel, query)));
+/** Group by group in index order, so that the scan stops as soon as the page is full. */
+async function searchIn<Fields extends object>(
+  model: Model<Fields>,
+  groups: RecordQuery[],
+  search: string,
+  size: number,
+): Promise<Found<Stored<Fields>>> {
+  const items: Stored<Fields>[] = [];
+  for (const group of groups) {
+    if (items.length <= size)
+      items.push(...(await records().find(model, { ...group, search, limit: size + 1 - items.length })));
   }
-  return todos;
+  return { items: items.slice(0, size), hasMore: items.length > size };
 }
 
 export const usePlanSearch = liveQuery(
@@ -32,11 +36,11 @@ export const usePlanSearch = liveQuery(
   async (search: string, sizes: SearchSizes) => {
     if (!search) return undefined;
     const [todos, events, memos] = await Promise.all([
-      searchTodos(search, sizes.todos + 1),
-      records().find(eventModel, { search, descending: true, limit: sizes.events + 1 }),
-      records().find(memoModel, { search, descending: true, limit: sizes.memos + 1 }),
+      searchIn(todoModel, [{ group: 'doing' }, { group: 'open' }, latestIn('done')], search, sizes.todos),
+      searchIn(eventModel, [latestIn('')], search, sizes.events),
+      searchIn(memoModel, ['pinned', 'other'].map(latestIn), search, sizes.memos),
     ]);
-    return { todos: cut(todos, sizes.todos), events: cut(events, sizes.events), memos: cut(memos, sizes.memos) };
+    return { todos, events, memos };
   },
 );
 

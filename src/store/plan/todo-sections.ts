@@ -1,7 +1,7 @@
 import type { Priority, Todo } from '@/core/plan/todo';
 import { shiftDate, toInstant, toIso, toLocal, weekdayOf } from '@/core/time';
 import type { Sql } from '../../db/database';
-import { countTodos, findTodos, type Edge, type TodoQuery } from '../../db/todos';
+import { findTodoPages, type Edge, type TodoQuery } from '../../db/todos';
 
 export const PERIODS = ['all', 'today', 'upcoming'] as const;
 export const FIRST_PAGE = 10;
@@ -26,18 +26,20 @@ export interface WeekProgress {
   total: number;
 }
 
+type SectionQuery = [SectionName, Omit<TodoQuery, 'limit'>];
+
 function startOf(date: string, zone: string): Edge {
   return { date, instant: toIso(toInstant(date, '00:00', zone)) };
 }
 
-function sectionQueries(period: TodoFilter['period'] | 'home', now: number, zone: string): [SectionName, TodoQuery][] {
+function sectionQueries(period: TodoFilter['period'] | 'home', now: number, zone: string): SectionQuery[] {
   const { date } = toLocal(now, zone);
   const present = { date, instant: toIso(now) };
   const tomorrow = startOf(shiftDate(date, 1), zone);
   if (period === 'upcoming') {
     return (['doing', 'open'] as const).map((status) => [status, { statuses: [status], since: tomorrow, dated: true }]);
   }
-  const sections: [SectionName, TodoQuery][] = [
+  const sections: SectionQuery[] = [
     ['overdue', { statuses: ['open', 'doing'], before: present }],
     ['doing', { statuses: ['doing'], since: present, before: period === 'today' ? tomorrow : undefined }],
     ['open', { statuses: ['open'], since: present, before: period === 'all' ? undefined : tomorrow }],
@@ -65,24 +67,24 @@ export async function loadSections(
   now: number,
   zone: string,
 ): Promise<TodoSection[]> {
-  const sections = await Promise.all(
-    sectionQueries(period, now, zone).map(async ([key, scope]) => {
-      const query = { ...scope, priority };
-      const size = sizes[key] ?? FIRST_PAGE;
-      const page = await findTodos(sql, query, size);
-      const total = page.length < size ? page.length : await countTodos(sql, query);
-      return { key, total, data: key === 'done' ? page : inLocalOrder(page, zone) };
-    }),
+  const queries = sectionQueries(period, now, zone);
+  const pages = await findTodoPages(
+    sql,
+    queries.map(([key, scope]) => ({ ...scope, priority, limit: sizes[key] ?? FIRST_PAGE })),
   );
-  return sections.filter((section) => section.total > 0);
+  return queries.flatMap(([key], index) => {
+    const { data = [], total } = pages[index] ?? {};
+    return total ? { key, total, data: key === 'done' ? data : inLocalOrder(data, zone) } : [];
+  });
 }
 
 export async function loadWeek(sql: Sql, now: number, zone: string, firstDay: number): Promise<WeekProgress> {
   const { date } = toLocal(now, zone);
   const first = shiftDate(date, -((weekdayOf(date) - firstDay + 7) % 7));
-  const [done, left] = await Promise.all([
-    countTodos(sql, { statuses: ['done'], since: startOf(first, zone) }),
-    countTodos(sql, { statuses: ['open', 'doing'], before: startOf(shiftDate(first, 7), zone) }),
+  const pages = await findTodoPages(sql, [
+    { statuses: ['done'], since: startOf(first, zone), limit: 0 },
+    { statuses: ['open', 'doing'], before: startOf(shiftDate(first, 7), zone), limit: 0 },
   ]);
+  const [done = 0, left = 0] = pages.map((page) => page.total);
   return { done, total: done + left };
 }
