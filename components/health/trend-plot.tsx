@@ -23,7 +23,7 @@ const THEME = {
   tooltip: { background: colors.raised, border: colors.outline, text: colors.text, mutedText: colors.muted },
 };
 const DASHES = [5, 4];
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 48;
 
 interface Props {
   trend: Trend;
@@ -57,7 +57,7 @@ export function TrendPlot({ trend, width, height, detailed }: Props): ReactEleme
     legend: false,
     showHorizontalGridLines: true,
     interaction: detailed ? 'tap' : 'none',
-    tooltip: detailed,
+    tooltip: detailed && { fontFamily: fonts.regular, fontSize: 13, labelFontSize: 12 },
     formatYLabel: (value: number) => formatNumber(value, decimalsFor(unit)),
   } as const;
 

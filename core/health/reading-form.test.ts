@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseFields } from '../models/model';
-import { parseDecimal } from './decimal';
+import { parseAmount, parseDecimal } from './decimal';
 import { checkMeasurement, healthReadingModel, type HealthReading } from './reading';
 import { draftOf, valuesOf } from './reading-form';
 
@@ -20,6 +20,7 @@ const saved: HealthReading = {
 };
 
 test('a comma or a point marks the decimals, and nothing is half read', () => {
+  assert.deepEqual([parseAmount('1,500', 'water'), parseAmount('78,350', 'weight')], [1500, 78.35]);
   for (const text of ['93,5', '93.5', ' 93,50 ', '٩٣٫٥']) assert.equal(parseDecimal(text), 93.5);
   for (const text of ['', '93,5,1', '9 3', '93kg', '1e2', '0x50']) assert.ok(Number.isNaN(parseDecimal(text)), text);
 });

@@ -1,6 +1,6 @@
 import { toInstant, toIso, toLocal } from '../time';
 import type { Unit } from '../units';
-import { parseDecimal } from './decimal';
+import { parseAmount } from './decimal';
 import type { ReadingKind } from './kinds';
 import type { HealthReading, ReadingDraft } from './reading';
 
@@ -22,5 +22,5 @@ export function draftOf(values: ReadingValues, base: { takenAt: string }, timeZo
   const before = toLocal(base.takenAt, timeZone);
   const isMoved = date !== before.date || time !== before.time;
   const takenAt = isMoved ? toIso(toInstant(date, time, timeZone)) : base.takenAt;
-  return { ...base, kind: values.kind, value: parseDecimal(values.value), unit: values.unit, takenAt };
+  return { ...base, kind: values.kind, value: parseAmount(values.value, values.kind), unit: values.unit, takenAt };
 }

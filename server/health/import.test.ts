@@ -47,6 +47,11 @@ test('a spreadsheet’s title, semicolons, decimal commas and UTF-16 are read', 
   assert.deepEqual(lines(await read(file)), ['2025-01-02T07:00 weight 93.5 kg']);
 });
 
+test('units under or after a heading, day numbers, exponents and wide digits are read', async () => {
+  const file = 'Date,Weight,waist_in\n,[lb],\n45659.5,1.51E+02,３３\n';
+  assert.deepEqual(lines(await read(file)), ['2025-01-02T11:00 weight 151 lb', '2025-01-02T11:00 waist 33 in']);
+});
+
 test('our export is safe in a spreadsheet, comes back the same, and can be pushed', async () => {
   const first = await read('takenAt,kind,value,unit,source,id\n2025-01-02T07:00:01.500Z,water,8,floz,device,@sum\n');
   const csv = readingsToCsv(first.changes.map(({ record }) => record));

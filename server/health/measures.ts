@@ -1,5 +1,5 @@
 import { InvalidInput } from '@/core/errors';
-import { parseDecimal } from '@/core/health/decimal';
+import { parseAmount } from '@/core/health/decimal';
 import { isReadingKind, READING_KINDS, unitFor, type ReadingKind } from '@/core/health/kinds';
 import type { Measurement } from '@/core/health/reading';
 import { roundTo, toMetric, UNITS, type Unit, type UnitSystem } from '@/core/units';
@@ -63,11 +63,9 @@ export class RowReader {
 
   private quantity(role: Role, kind: ReadingKind, unitBeside = ''): Found {
     const text = this.cell(role).slice(0, 40);
-    const [, number = '', suffix = ''] = /^([\d.,+-]*)\s*(.*)$/s.exec(text) ?? [];
+    const [, number = '', exponent = 0, suffix = ''] = /^([\d.,+-]*)(?:e([+-]?\d+))?\s*(.*)$/is.exec(text) ?? [];
     const written = suffix || unitBeside || this.column(role)?.unit;
-    // Only minutes and water reach the thousands, and neither is written with three decimals.
-    const isGrouped = kind === 'water' || kind.endsWith('Min');
-    const value = parseDecimal(isGrouped ? number.replace(/^([1-9]\d?),(\d{3})(?=\.|$)/, '$1$2') : number);
+    const value = Number(`${parseAmount(number, kind)}e${exponent}`);
     if (Number.isNaN(value))
       throw new InvalidInput({ value: text ? `“${text}” is not a number.` : `The ${role} is missing.` });
     const unit = written ? SPELLINGS.get(written.toLowerCase().replace(/[°\s.]/g, '')) : unitFor(kind, this.system);

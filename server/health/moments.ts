@@ -1,11 +1,13 @@
 import { InvalidInput } from '@/core/errors';
-import { MINUTE_MS, toInstant } from '@/core/time';
+import { DAY_MS, MINUTE_MS, toInstant, toIso } from '@/core/time';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const CLOCK = /T?(\d{1,2}):(\d\d)(?::(\d\d)(\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|[+-]\d\d:?\d\d)?$/i;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)\b/;
 const DAY_AND_MONTH = /^(?:(\d\d?)[ .-]+([a-z]{3,9})|([a-z]{3,9})\.? (\d\d?))[ .,-]+(\d{4}|\d\d)$/i;
+const SPREADSHEET_DAYS = /^[3-6]\d{4}([.,]\d+)?$/;
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const MAX_LENGTH = 60;
 
 export interface Moment {
@@ -56,6 +58,10 @@ export function readMoment(
   { dayFirst, dateAbove, timeZone }: { dayFirst: boolean; dateAbove?: string; timeZone: string },
 ): Moment | undefined {
   if (!text || text.length > MAX_LENGTH) return undefined;
+  if (SPREADSHEET_DAYS.test(text)) {
+    const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);
+    return readMoment(toIso(SPREADSHEET_EPOCH + seconds * 1000).slice(0, 19), { dayFirst, timeZone });
+  }
   const [clock = '', hours = '0', minutes = '00', seconds = '00', fraction = '', half, zone] = CLOCK.exec(text) ?? [];
   const dateText = text.slice(0, text.length - clock.length).replace(/[\s,]+$/, '');
   const date = dateText ? readDate(dateText, dayFirst) : dateAbove;

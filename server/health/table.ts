@@ -41,7 +41,8 @@ export interface Table {
 
 function columnsOf(headings: string[]): Column[] {
   const columns = headings.flatMap((heading, index) => {
-    const [, name = '', unit = ''] = /^([^([]*)[([]?([^)\]]*)/.exec(heading.slice(0, 100)) ?? [];
+    const bracketed = heading.slice(0, 100).replace(/[\s_/-](kg|lbs?|cm|in|%)\s*$/i, '($1)');
+    const [, name = '', unit = ''] = /^([^([]*)[([]?([^)\]]*)/.exec(bracketed) ?? [];
     const key = name.toLowerCase().replace(/[^a-z]/g, '');
     const role = HEADINGS.find(([, pattern]) => pattern.test(key))?.[0];
     return role ? { role, index, unit: unit.trim() } : [];
@@ -54,10 +55,10 @@ function isHeader(cells: string[]): boolean {
   return (roles.includes('date') || roles.includes('time')) && roles.some((role) => !NOT_MEASURES.includes(role));
 }
 
-/** Finds the row of headings, under any title rows and with any usual delimiter. */
+/** Finds the row of headings, under any title rows and with any usual delimiter. A row of units may follow it. */
 export function readTable(bytes: Buffer): Table {
   const encoding = { 0xff: 'utf-16le', 0xfe: 'utf-16be' }[bytes[0] ?? 0] ?? 'utf-8';
-  const text = new TextDecoder(encoding).decode(bytes).replace(/\r\n?/g, '\n');
+  const text = new TextDecoder(encoding).decode(bytes).normalize('NFKC').replace(/\r\n?/g, '\n');
   for (const delimiter of DELIMITERS) {
     const top = Papa.parse<string[]>(text, { delimiter, preview: HEADER_WITHIN_ROWS }).data;
     const at = top.findIndex(isHeader);
@@ -72,7 +73,12 @@ export function readTable(bytes: Buffer): Table {
     const rows = data
       .map((cells, index) => ({ line: index + 1, cells: cells.map((cell) => cell.trim()) }))
       .filter(({ line, cells }) => line > at + 1 && cells.some(Boolean));
-    return { columns: columnsOf(headings), width: headings.length, rows };
+    const unitCells = rows[0]?.cells.some((cell) => /\d/.test(cell)) ? undefined : rows.shift()?.cells;
+    const columns = columnsOf(headings).map((column) => ({
+      ...column,
+      unit: column.unit || (unitCells?.[column.index] ?? '').replace(/[()[\]-]/g, ''),
+    }));
+    return { columns, width: headings.length, rows };
   }
   throw new InvalidInput({
     file: 'This file has no row of headings with a date and a measurement. Choose a CSV from openScale, Withings, Garmin or Smart Office.',

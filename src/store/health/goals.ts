@@ -1,5 +1,5 @@
 import { InvalidInput } from '@/core/errors';
-import { parseDecimal } from '@/core/health/decimal';
+import { parseAmount } from '@/core/health/decimal';
 import {
   DAILY_GOAL_KINDS,
   DEFAULT_GOALS,
@@ -45,7 +45,7 @@ export function goalValues(goals: Goals, system: UnitSystem): GoalValues {
 
 function metricGoal(kind: GoalKind, text: string, system: UnitSystem): number | null {
   if (kind === 'weight' && !text.trim()) return null;
-  const [value, unit] = [parseDecimal(text), unitFor(kind, system)];
+  const [value, unit] = [parseAmount(text, kind), unitFor(kind, system)];
   // The model words the limits of minutes itself; the others need the user's unit.
   const broken = unit === 'min' ? undefined : checkMeasurement({ kind, value, unit })?.value;
   if (broken) throw new InvalidInput({ [kind]: broken });
