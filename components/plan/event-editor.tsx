@@ -45,14 +45,7 @@ function openedAt(event: CalendarEvent, date: string | undefined): { seriesDate:
   const anchor = dateIn(event.start, event.timeZone ?? zone);
   const seriesDate =
     plainDate.safeParse(date).data ?? occurrencesOf([event], now, now + LOOKAHEAD_MS, zone, 1)[0]?.seriesDate ?? anchor;
-  const details = detailsOn(event, seriesDate, zone);
-  const rrule = ruleShown(event.rrule, anchor, seriesDate);
-  return { seriesDate, initial: { ...details, rrule } };
-}
-
-/** "Last day of the month" opened on the 30th must not turn into "day 30". */
-function ruleShown(rule: string, anchor: string, seriesDate: string): string {
-  return rule.includes('BYMONTHDAY') ? rule : followDate(rule, anchor, seriesDate);
+  return { seriesDate, initial: { ...detailsOn(event, seriesDate, zone), rrule: event.rrule } };
 }
 
 function OpenedEvent({ found, date }: { found?: CalendarEvent; date?: string }): ReactElement {
@@ -88,7 +81,7 @@ function OpenedEvent({ found, date }: { found?: CalendarEvent; date?: string }):
     checkEvent({ ...edited, rrule: keepsRule ? null : edited.rrule, timeZone: zone });
     const scope = await chooseScope('edit', keepsRule ? ['one', 'following', 'all'] : ['following', 'all']);
     if (!scope) return false;
-    return editEvent(target, scope, edited.rrule === initial.rrule ? { ...edited, rrule: event.rrule } : edited);
+    return editEvent(target, scope, edited);
   }
 
   async function remove(): Promise<boolean> {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CalendarEvent } from '@/core/plan/event';
+import { dateIn, type CalendarEvent } from '@/core/plan/event';
 import type { Edited } from '@/core/plan/event-edits';
 import { editedFrom, valuesOf, withStart, type EventValues } from '@/core/plan/event-form';
+import { patternOf } from '@/core/plan/recurrence-pattern';
 import { DAY_MS } from '@/core/time';
 import { useForm } from '@/hooks/use-form';
 import { phoneZone } from '@/src/platform/locale';
@@ -69,6 +70,9 @@ export function EventForm({ initial, saved, onSave, onDelete }: Props): ReactEle
   const form = useForm(valuesOf(initial, zone), (values) => onSave(editedFrom(values, initial, zone)));
   const { values, errors } = form;
   const reminders = [...new Set([...REMINDER_CHOICES, initial.reminderMin ?? 0])].sort((a, b) => a - b);
+  // A series on day 31, opened on 28 February, is still described by its first date.
+  const fitsStart = !values.rrule || patternOf(values.rrule, values.start.date);
+  const repeatDate = saved && !fitsStart ? dateIn(saved.start, saved.timeZone ?? zone) : values.start.date;
   const otherZone = saved?.rrule && !values.allDay && saved.timeZone !== zone ? saved.timeZone : null;
   return (
     <FormScreen form={form}>
@@ -82,7 +86,7 @@ export function EventForm({ initial, saved, onSave, onDelete }: Props): ReactEle
         </Text>
       )}
       {!values.allDay && !form.busy && !form.finished && <OverlapNotice event={editedFrom(values, initial, zone)} ownId={saved?.id} />}
-      <RepeatField {...form.field('rrule')} date={values.start.date} />
+      <RepeatField {...form.field('rrule')} date={repeatDate} />
       <Field label={t('calendar.reminder.label')} hint={values.allDay ? t('calendar.reminder.allDayHint') : undefined}>
         <ChipChoice
           {...form.field('reminderMin')}

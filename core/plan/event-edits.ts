@@ -1,6 +1,6 @@
 import { DAY_MS, shiftDate, toInstant, toIso, toLocal } from '../time';
 import { dateIn, type EventDetails, type EventException, type EventFields } from './event';
-import { detailsOf, detailsOn, spanOn } from './occurrence';
+import { detailsOf, detailsOn, spanOn, type Series } from './occurrence';
 import { datesBetween } from './recurrence';
 import { followDate } from './recurrence-pattern';
 import { ruleParts, ruleText, stampOf } from './recurrence-rule';
@@ -9,8 +9,6 @@ export type EditScope = 'one' | 'following' | 'all';
 
 /** An occurrence as the form left it. Its rule is written for its own date. */
 export type Edited = EventDetails & { rrule: string | null };
-
-type Series = EventFields & { rrule: string };
 
 function withException(event: EventFields, exception: EventException): EventFields {
   const others = event.exceptions.filter(({ date }) => date !== exception.date);
@@ -60,9 +58,12 @@ function applyToSeries(event: Series, date: string, edited: Edited, viewerZone: 
     const write = (ms: number): string => toIso(ms).slice(0, edited.allDay ? 10 : undefined);
     span = { allDay: edited.allDay, start: write(start), end: write(start + length) };
   }
-  const rrule = edited.rrule === event.rrule && !days ? event.rrule : followDate(edited.rrule, editedDate, newAnchor);
+  const namesItsDays = edited.rrule.includes(';BY');
+  const rrule = namesItsDays || !days ? edited.rrule : followDate(edited.rrule, editedDate, newAnchor);
+  // A changed date moves with the series, unless the series still falls on it.
+  const followed = (on: string): string => (!days || datesBetween(rrule, newAnchor, on, on).length ? on : shiftDate(on, days));
   const exceptions = event.exceptions.map(({ date: on, change }) => ({
-    date: shiftDate(on, days),
+    date: followed(on),
     change: change && (on === date ? detailsOf(edited) : { ...change, ...words }),
   }));
   return { ...event, ...words, ...span, rrule, exceptions, timeZone: zone };

@@ -1,8 +1,16 @@
 import type { RecordQuery } from '../models/lookup';
-import { DAY_MS, shiftDate, toInstant, toIso, toLocal } from '../time';
+import { DAY_MS, HOUR_MS, shiftDate, toInstant, toIso, toLocal } from '../time';
 import { dateIn, isPlainDate, type CalendarEvent, type EventDetails, type EventFields } from './event';
 import { datesBetween } from './recurrence';
 import { dateOfStamp, ruleParts, ruleText, stampOf } from './recurrence-rule';
+
+const CHUNK_MS = 14 * DAY_MS;
+const LONGEST_CACHED_MS = 5 * CHUNK_MS;
+const MAX_CHUNKS = 5000;
+
+const chunks = new Map<string, SeriesSpan[]>();
+
+export type Series = EventFields & { rrule: string };
 
 export interface Occurrence extends EventDetails {
   eventId: string;
@@ -59,28 +67,58 @@ function placed(eventId: string, seriesDate: string | null, details: EventDetail
   return { eventId, seriesDate, ...detailsOf(details), startMs, endMs };
 }
 
+interface SeriesSpan {
+  date: string;
+  start: string;
+  end: string;
+  startMs: number;
+  endMs: number;
+}
+
+/** What a rule gives that starts in the range, before any exception. */
+function walkSpans(series: Series, from: number, to: number, viewerZone: string, limit = Infinity): SeriesSpan[] {
+  const zone = series.allDay ? viewerZone : (series.timeZone ?? viewerZone);
+  const rule = withUntilAsDate(series.rrule, series.start, series.allDay ? 'UTC' : zone);
+  const span = spanOn(series, viewerZone);
+  return datesBetween(rule, dateIn(series.start, zone), toLocal(from, zone).date, toLocal(to, zone).date, limit)
+    .map((date) => {
+      const { start, end } = span(date);
+      return { date, start, end, startMs: instantOf(start, zone), endMs: instantOf(end, zone) };
+    })
+    .filter(({ startMs }) => startMs >= from && startMs < to);
+}
+
+/** Home, the reminders and each view ask about the same few weeks, so those are walked once. */
+function spansStarting(series: Series, from: number, to: number, viewerZone: string, limit: number): SeriesSpan[] {
+  if (to - from > LONGEST_CACHED_MS) return walkSpans(series, from, to, viewerZone, limit);
+  const spans: SeriesSpan[] = [];
+  for (let at = Math.floor(from / CHUNK_MS) * CHUNK_MS; at < to; at += CHUNK_MS) {
+    const key = `${at} ${series.rrule} ${series.start} ${series.end} ${series.timeZone} ${viewerZone}`;
+    let chunk = chunks.get(key);
+    if (!chunk) {
+      if (chunks.size >= MAX_CHUNKS) chunks.clear();
+      chunks.set(key, (chunk = walkSpans(series, at, at + CHUNK_MS, viewerZone)));
+    }
+    spans.push(...chunk);
+  }
+  return spans;
+}
+
 function expand(event: CalendarEvent, from: number, to: number, viewerZone: string, limit: number): Occurrence[] {
-  if (!event.rrule) return [placed(event.id, null, event, viewerZone)];
-  const zone = event.allDay ? viewerZone : (event.timeZone ?? viewerZone);
-  const length = Date.parse(event.end) - Date.parse(event.start);
-  const dates = datesBetween(
-    withUntilAsDate(event.rrule, event.start, event.allDay ? 'UTC' : zone),
-    dateIn(event.start, zone),
-    toLocal(from - length, zone).date,
-    toLocal(to, zone).date,
-    limit + event.exceptions.length + 2,
-  );
-  const excepted = new Set(event.exceptions.map(({ date }) => date));
-  const span = spanOn(event, viewerZone);
+  const { id: eventId, rrule, exceptions } = event;
+  if (!rrule) return [placed(eventId, null, event, viewerZone)];
+  // An all-day occurrence can be an hour longer than its days.
+  const earliest = from - (Date.parse(event.end) - Date.parse(event.start)) - HOUR_MS;
+  const excepted = new Set(exceptions.map(({ date }) => date));
   return [
-    ...dates.flatMap((date) =>
-      excepted.has(date) ? [] : placed(event.id, date, { ...event, ...span(date) }, viewerZone),
-    ),
-    ...event.exceptions.flatMap(({ date, change }) => (change ? placed(event.id, date, change, viewerZone) : [])),
+    ...spansStarting({ ...event, rrule }, earliest, to, viewerZone, limit + exceptions.length + 2)
+      .filter(({ date, startMs, endMs }) => startMs < to && endMs > from && !excepted.has(date))
+      .map(({ date, ...span }) => ({ eventId, seriesDate: date, ...detailsOf(event), ...span })),
+    ...exceptions.flatMap(({ date, change }) => (change ? placed(eventId, date, change, viewerZone) : [])),
   ];
 }
 
-/** Everything that overlaps the range, earliest first. A series gives little more than `limitEach`. */
+/** Everything that overlaps the range, earliest first. A series may stop once it has given `limitEach`. */
 export function occurrencesOf(
   events: CalendarEvent[],
   from: number,

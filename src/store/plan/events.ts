@@ -12,7 +12,7 @@ import { liveQuery } from '../live';
 type Undo = () => Promise<unknown>;
 type Target = Pick<Occurrence, 'eventId' | 'seriesDate'>;
 
-const LOOKAHEAD_DAYS = [1, 7, 60, 730];
+const LOOKAHEAD_DAYS = [1, 7, 60, 730, 365_000];
 
 /** Everything that overlaps the range, earliest first. */
 export async function occurrencesBetween(from: number, to: number, limitEach?: number): Promise<Occurrence[]> {
