@@ -6,8 +6,8 @@ import { softmax } from '@/server/voice/classifier/model';
 
 const FOLDER = new URL('../server/voice/classifier/', import.meta.url);
 const EPOCHS = 14;
-const RATE = 0.22;
-const DROPOUT = 0.3;
+const RATE = 0.12;
+const DROPOUT = 0.2;
 const COMMON_COUNT = 3;
 const OWN_REPEATS = 2;
 const SMALLEST_WEIGHT = 0.08;

@@ -4,24 +4,24 @@ import { rule, type Clock, type Period, type Rule, type Scene } from './rule';
 const PERIOD = '(morning|afternoon|evening|night)';
 const SHADE = '(?:(?:early|late|later|mid)[ -])?';
 const HOUR =
-  '(?:\\d\\d?(?:(?:[:.]| |-(?=[0-5]\\d ?(?![ap]m)))[0-5]\\d(?::\\d\\d)?(?!\\d|st|nd|rd|th|[:/]\\d))?|\\d\\d?[0-5]\\d(?= ?[ap]m)|[1-9](?:00|15|30|45))';
+  '(?:\\d\\d?(?:(?:[:.]| |-(?=[0-5]\\d ?(?![ap]m)))[0-5]\\d(?::\\d\\d)?(?!\\d|st|nd|rd|th|[:/]\\d))?|\\d\\d?[0-5]\\d(?= ?[ap]m)|(?:0\\d|1[0-8]|[1-9])(?:00|15|30|45))';
 const FRACTION =
-  '(?:(?:a )?quarter (?:past|after|to|till)|half(?: past)?|\\d\\d?(?: minutes?)? (?:past|after)|\\d\\d? minutes? (?:to|till)) ';
-const CLOCK = `((?:${FRACTION})?(?:(?:12 )?(?:noon|mid ?day|midnight)|${HOUR}(?: ?o'? ?clock)?(?: ?[ap]m)?(?:-?ish)?))`;
+  '(?:(?:a )?quarter (?:past|after|to|till)|half(?: past)?|\\d\\d?(?: min(?:ute)?s?)? (?:past|after)|\\d\\d? minutes? (?:to|till)) ';
+const CLOCK = `((?:${FRACTION})?(?:(?:12 )?(?:noon|mid ?day|midnight)|${HOUR}(?: ?o'? ?clock)?(?: ?[ap]m|(?<=\\bat \\d\\d?|:\\d\\d)[ap])?(?:-?ish)?))`;
 const AT = '(?:(?:at|by|around|about|before|@|starting (?:at|from)) (?:around |about )?)';
 const UNTIL = '(?: (?:to|until|till|til|through) | ?[-–] ?)';
 const NUMBER_ENDS =
-  /^\s*($|[,.!?;]|(to|on|in|for|and|with|that|about|at|please|remind|called|named|label+ed|every|each|daily|this|next|today|tomorrow|tonight|so|instead|sharp|then|the|from|until|weekdays?|weekends?|\w+days?)\b)/;
+  /^\s*($|[,.!?;]|(to|on|in|for|and|with|that|about|at|please|remind|no|sorry|wait|actually|i mean|called|named|label+ed|every|each|daily|this|next|today|tomorrow|tonight|so|instead|sharp|then|the|from|until|weekdays?|weekends?|\w+days?)\b)/;
 const DAY_FOLLOWS =
   /^ (today|tomorrow|tonight|this (morning|afternoon|evening)|in the (morning|afternoon|evening)|at night)/;
 
 function readClock(said = ''): Clock | undefined {
   const [, fraction, way, rest = said] =
-    /^(?:a )?(quarter|half|\d+)(?: minutes?)? (past |after |to |till |(?=\d+$|\d+ ?[ap]m))(.*)/.exec(
+    /^(?:a )?(quarter|half|\d+)(?: min(?:ute)?s?)? (past |after |to |till |(?=\d+$|\d+ ?[ap]m))(.*)/.exec(
       /^\d+ \d/.test(said) ? '' : said,
     ) ?? [];
   const [, hours, minutes = '0'] = /^(\d\d?)\D?(\d\d)?(?!\d)/.exec(rest) ?? [];
-  const meridiem = /([ap])m/.exec(rest)?.[1];
+  const meridiem = /([ap])(?:m|$)/.exec(rest)?.[1];
   const named = /noon|day/.test(rest) ? 12 : rest.includes('midnight') ? 0 : undefined;
   let hour = named ?? Number(hours);
   if (!(hour < 24) || Number(minutes) > 59) return undefined;
@@ -39,8 +39,10 @@ const dayFollows = ({ text, end }: Scene): boolean => DAY_FOLLOWS.test(text.slic
 
 export const CLOCK_RULES: Rule[] = [
   rule(`(${AT})?${CLOCK}`, ([at, said = ''], scene) => {
-    const periodFollows = /^ (in the|at night|this)/.test(scene.text.slice(scene.end));
-    const implied = dayFollows(scene) && (periodFollows || /^\d\d?[ -]\d\d$/.test(said));
+    const periodFollows = /^ (in the|at night|this|tonight)/.test(scene.text.slice(scene.end));
+    const implied =
+      dayFollows(scene) &&
+      (periodFollows || /\bfor $/.test(scene.text.slice(0, scene.start)) || /^\d\d?[ -]\d\d$/.test(said));
     const introduced = (at && at !== 'about ') || scene.expected;
     const clock =
       (isPlainly(said) || implied || (introduced && endsThere(scene)) || (at?.startsWith('at') && scene.expected)) &&
@@ -68,13 +70,13 @@ export const CLOCK_RULES: Rule[] = [
     return end ? { end } : undefined;
   }),
   rule(
-    `(?:(?:in|within|after) (?:about )?(${DURATION})(?:'? time| from now)?|(${DURATION}) (?:from now|later))`,
+    `(?:(?:in|within|after) (?:about )?(${DURATION})(?:(?:'s?)? time| from now)?|(${DURATION}) (?:from now|later))`,
     ([a, b]) => ({
       inMinutes: secondsIn(a ?? b ?? '') / 60,
     }),
   ),
-  rule(`(?:for|lasting) (${DURATION})`, ([said = ''], { expected }) =>
-    expected ? { forMinutes: secondsIn(said) / 60 } : undefined,
+  rule(`(?:for|lasting) (${DURATION})`, ([said = ''], { expected, text, end }) =>
+    expected || /^ (from|starting) /.test(text.slice(end)) ? { forMinutes: secondsIn(said) / 60 } : undefined,
   ),
   rule(`${SHADE}(?:tonight|this ${PERIOD})`, ([period = 'night'], { today }) => ({
     day: today,

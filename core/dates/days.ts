@@ -19,7 +19,7 @@ const MONTH =
   '(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const TH = '(?:st|nd|rd|th)';
 const NOT_CLOCK = "(?! ?(?:[ap]m\\b|o'?clock))";
-const YEAR = `(?:(?:,? |,|[-/.])(?:in |of )?((?:19|20) ?\\d\\d|(?:next|this) year)${NOT_CLOCK})?`;
+const YEAR = `(?:(?:,? |,|[-/.])(?:in |of )?((?:19|20) ?\\d\\d|'\\d\\d|(?:next|this) year)${NOT_CLOCK})?`;
 const LEAD = `(?:${WD},? )?(?:the )?`;
 const WHICH = '(this|next|(?:the )?following|the next|last)';
 const COUNT = '(\\d{1,3}|an?|a couple(?: of)?)(?: more)?';
@@ -43,7 +43,7 @@ function yearly(
 ): Parts | undefined {
   if (!said) return on(firstFrom(today, (step) => dateIn(yearOf(today) + step)));
   if (said.endsWith('year')) return on(dateIn(yearOf(today) + stepOf(said.split(' ')[0])));
-  return on(dateIn((Number(said.replace(' ', '')) % 2000) + (said.length > 2 && said.startsWith('19') ? 0 : 2000)));
+  return on(dateIn(Number(said.replace(/\D/g, '').padStart(4, '20'))));
 }
 
 function shift(from: string, count = '1', unit = 'day', sign = 1): string | undefined {
@@ -64,7 +64,23 @@ function numeric(
 }
 
 const NAMED_DAYS: Rule[] = [
-  rule('today|(?:the )?end of (?:the )?day|eod', (_, { today }) => on(today)),
+  rule('today', (_, { today }) => on(today)),
+  rule('(?:the )?end of (?:the )?day|eod', () => ({ todayUnlessSaid: true })),
+  rule(`(?:in )?${COUNT} weeks?(?: from now)?,? on ${WD}`, ([count, name], { today }) =>
+    on(shift(inWeek(today, 'this', name), count, 'week')),
+  ),
+  rule(`${WD},? in ${COUNT} weeks?`, ([name, count], { today }) =>
+    on(shift(inWeek(today, 'this', name), count, 'week')),
+  ),
+  rule(`(\\d\\d?) (${WEEKDAY})s from (?:now|today)`, ([count, name], { today }) =>
+    on(shiftDate(onOrAfter(shiftDate(today, 1), weekdayNumber(name)), 7 * (Number(count) - 1))),
+  ),
+  rule(`(?:the )?(?:last day|end) of ${MONTH}${YEAR}`, ([month, year], { today }) =>
+    yearly(today, year, (y) => shiftMonths(`${y}-01-01`, monthNumber(month) - 1, 31)),
+  ),
+  rule(`(20\\d\\d),?[ ./-]${MONTH}[ ./-](\\d\\d?)${TH}?`, ([year, month, day]) =>
+    on(dateOf(Number(year), monthNumber(month), Number(day))),
+  ),
   rule('tomm?orr?ow|tmrw?|the (?:next|following) day', (_, { today }) => on(shiftDate(today, 1))),
   rule('yesterday', (_, { today }) => on(shiftDate(today, -1))),
   rule(`(?:(this|the|this coming|this upcoming|(?:the )?(?:up)?coming) )?(${WEEKDAY})`, ([which, name = ''], scene) => {
@@ -80,12 +96,12 @@ const NAMED_DAYS: Rule[] = [
   rule(`${WHICH} week(?:'s)?,? (?:on )?${WD}`, ([which, name], { today }) => on(inWeek(today, which, name))),
   rule(`${WD},? (?:of |in )?${WHICH} week`, ([name, which], { today }) => on(inWeek(today, which, name))),
   rule(`${WD} after next`, ([name], { today }) => on(shiftDate(inWeek(today, 'next', name), 7))),
-  rule('next week', (_, { today }) => on(inWeek(today, 'next', 'mon'))),
+  rule('next week', (_, { today }) => ({ day: inWeek(today, 'next', 'mon'), wholeWeek: true })),
   rule('next month', (_, { today }) => on(shiftMonths(today, 1, 1))),
   rule('(?:(this|next)|(?:at|on|over) the) weekend', ([which], { today }) =>
     on(which === 'next' ? inWeek(today, which, 'sat') : weekdayOf(today) ? onOrAfter(today, 6) : today),
   ),
-  rule('(?:the )?end of (?:the |(this|next) )?(week|month)', ([which, unit], { today }) =>
+  rule('(?:the )?(?:end|last day) of (?:the |(this|next) )?(week|month)', ([which, unit], { today }) =>
     on(
       unit === 'month'
         ? shiftMonths(today, stepOf(which), 31)
@@ -94,7 +110,7 @@ const NAMED_DAYS: Rule[] = [
           : onOrAfter(today, 5),
     ),
   ),
-  rule(`${LEAD}${MONTH}[.,]?[ -]?(?:the )?(\\d\\d?)${TH}?${NOT_CLOCK}${YEAR}`, ([, month, day, year], { today }) =>
+  rule(`${LEAD}${MONTH}[.,]?[ /-]?(?:the )?(\\d\\d?)${TH}?${NOT_CLOCK}${YEAR}`, ([, month, day, year], { today }) =>
     yearly(today, year, (y) => dateOf(y, monthNumber(month), Number(day))),
   ),
   rule(

@@ -1,4 +1,5 @@
-import { toLocal } from '../time';
+import { toLocal, weekdayOf } from '../time';
+import { onOrAfter } from './calendar';
 import { CLOCK_RULES } from './clocks';
 import { DAY_RULES, readOffsetDay } from './days';
 import { toDigits, type Span } from './digits';
@@ -24,6 +25,14 @@ const clashes = (a: Parts, b: Parts): boolean =>
   ('inMinutes' in a && !('forMinutes' in b)) ||
   'inMinutes' in b;
 
+function join(a: Parts, b: Parts): Parts | undefined {
+  const [week, weekday] = a.wholeWeek ? [a, b] : [b, a];
+  if (week.wholeWeek && week.day && weekday.weekly && weekday.day) {
+    return { ...a, ...b, day: onOrAfter(week.day, weekdayOf(weekday.day)), weekly: false, wholeWeek: false };
+  }
+  return clashes(a, b) ? undefined : { ...a, ...b };
+}
+
 /** Every run of neighbouring date and time words, in order. */
 export function findMentions(source: string, now: number, timeZone: string, options: DateOptions = {}): Mention[] {
   const { text, original } = toDigits(source);
@@ -43,8 +52,9 @@ export function findMentions(source: string, now: number, timeZone: string, opti
       const glue = GLUE.exec(text.slice(end))?.[0];
       const next =
         glue && (pieceAt(end + glue.replace(/[a-z]+ /, '').length, true) ?? pieceAt(end + glue.length, true));
-      if (!next || clashes(parts, next.parts)) break;
-      parts = { ...parts, ...next.parts };
+      const both = next && join(parts, next.parts);
+      if (!next || !both) break;
+      parts = both;
       end = next.end;
     }
     mentions.push({ ...original(start, end), parts });

@@ -29,8 +29,9 @@ function startOf(clock: Clock, end: Clock | undefined, period: Period | undefine
 
 /** `hint` settles a bare hour when the speaker did not: dinner at 7 is in the evening. */
 export function resolve(parts: Parts, now: number, timeZone: string, hint?: Period): Moment | undefined {
-  const { day, clock, end, period, inMinutes, forMinutes, weekly } = parts;
+  const { clock, end, period, inMinutes, forMinutes, weekly } = parts;
   const here = toLocal(now, timeZone);
+  const day = parts.day ?? (parts.todayUnlessSaid ? here.date : undefined);
   const lasting = (date: string, time: string): Moment => {
     if (!forMinutes) return { date, time };
     return { date, time, endTime: toLocal(toInstant(date, time, timeZone) + forMinutes * MINUTE_MS, timeZone).time };

@@ -12,6 +12,10 @@ export interface Parts {
   day?: string;
   /** The day was a bare weekday, so it moves on a week once past. */
   weekly?: boolean;
+  /** "By end of day", which may be followed by the day. */
+  todayUnlessSaid?: boolean;
+  /** "Next week" alone, which a weekday elsewhere in the phrase narrows. */
+  wholeWeek?: boolean;
   clock?: Clock;
   end?: Clock;
   period?: Period;

@@ -72,6 +72,8 @@ test('ordinary talk proposes nothing', async () => {
     'Should I lower the desk?',
     'Put it down on my desk',
     'Stop by my desk',
+    'Sit at my desk',
+    'Go to desk 12',
     'The desk is up',
     'Race you to the door',
     'Did you add the review to my calendar?',
@@ -112,6 +114,13 @@ test('a proposed series can be saved as it is', async () => {
   assert.deepEqual([record.start, record.end], ['2027-01-12T18:00:00.000Z', '2027-01-12T18:45:00.000Z']);
   const other = await server.signIn();
   assert.equal((await other('PUT', '/events/yoga', { ...record, updatedAt: NOW })).status, 200);
+});
+
+test('a call to stop is obeyed whatever follows it', async () => {
+  assert.deepEqual((await say("Please stop the treadmill I'm going to fall")).record, {
+    device: 'treadmill',
+    action: 'stop',
+  });
 });
 
 test('a damaged context is ignored', async () => {

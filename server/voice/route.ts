@@ -51,11 +51,9 @@ function restarted(heard: Heard): Request | undefined {
   const isPlain = /[,.] (?:no|sorry|wait|actually)\b|\b(?:i meant?|no wait|scratch that|no actually)\b/.test(
     heard.words,
   );
-  const request =
-    repair && (isPlain || !claimed(heard) || controlsDevice(heard))
-      ? claimed(rehear({ ...heard, earlier: heard.text }, repair))
-      : undefined;
-  return request;
+  return repair && (isPlain || !claimed(heard) || controlsDevice(heard))
+    ? claimed(rehear({ ...heard, earlier: heard.text }, repair))
+    : undefined;
 }
 
 const controlsDevice = (heard: Heard): boolean => claimed(heard)?.skill.intent === 'deviceControl';

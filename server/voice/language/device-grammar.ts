@@ -83,6 +83,8 @@ function liftAction(
       ? { action: /preset/.test(words) ? 'preset' : absolute, incomplete: true }
       : undefined;
   }
+  // "Desk 12" is a place.
+  if (isDesk && !direction && value < 20 && /(?:^|^(?:go |get )?(?:to|at) )\d+$/.test(words)) return undefined;
   // Recognisers write "one fifteen" as 1.15.
   const isBareMetres = isDesk && /\bto 1\.\d\d?(?: cm| centimet\w+)?$/.test(words);
   const amount = isBareMetres ? roundTo(value * 100, 0) : isDesk ? centimetres(value, words, imperial) : value;
@@ -138,7 +140,15 @@ export function readDeviceCommand(
   earlier?: OfficeDeviceType,
 ): DeviceCommand | undefined {
   const named = NOUNS.find(([, noun]) => noun.test(said));
+  // Whatever follows a call to stop, it is obeyed.
+  if (
+    named &&
+    new RegExp(`^(?:stop|halt)[, ]+(?:the |my )?(?:${named[1].source})(?! (?:from|lamp|light|order))`).test(said) &&
+    named[0] !== 'mediaWall'
+  )
+    return { device: named[0], action: 'stop' };
   const words = (named ? said.replace(named[1], ' ') : said)
+    .replace(/^kick off\b/, 'start')
     .replace(/\b(?:so|because|since) (?:that )?(?:i|it|my)\b.*/, '')
     .replace(/^can (?=the|my)/, '')
     .replace(/\b1 met(?:er|re) (\d\d)\b/, '1$1 cm')
@@ -155,7 +165,7 @@ export function readDeviceCommand(
   const isRemark = /\b(?:is|it's|like)\b/.test(words) && !/\btoo\b|^i like the/.test(words);
   if (
     isRemark ||
-    /^i (?!want|need)|\bstop (?:by|at)\b|\b(?:it|that|this) (?:down |up |back )?(?:on|at|by|off) (?:my|the)$|^(?:go|get) (?:back )?(?:to|on|off) (?:my|the)$/.test(
+    /^i (?!want|need)|\bstop (?:by|at)\b|\bend of\b|^(?:sit|stand|walk)\w* (?:down |up )?(?:at|on|by|to) (?:my|the)$|\b(?:it|that|this) (?:down |up |back )?(?:on|at|by|off) (?:my|the)$|^(?:go|get) (?:back )?(?:to|on|off) (?:my|the)$/.test(
       words,
     )
   )

@@ -37,7 +37,7 @@ const FORMS: [string, (said: string) => Repeat][] = [
   ['(?:(?:on|at|for) (?:the )?)?weekends|(?:every|each) weekend|weekend(?= alarm)', () => weekly([0, 6])],
   [`(?:(?:on|from|for|every) )?${WEEKDAY} (?:to|through|thru) ${WEEKDAY}`, dayRange],
   [
-    `(?:every|each) (?:(?:other|\\w+ weeks on|week on) )?${DAYS}|(?:weekly )?(?:(?:on|for) )?(?=\\w+days\\b)${DAYS}|(?:on |for )?${WEEKDAY}(?:, ${WEEKDAY})*,? and ${WEEKDAY}`,
+    `(?:every|each) (?:(?:other|\\w+ weeks on|week on) )?${DAYS}|(?:weekly )?(?:(?:on|for) )?(?=\\w+days\\b)${DAYS}|(?:on |for )?${WEEKDAY}(?:,? ${WEEKDAY})*,? and ${WEEKDAY}`,
     (said) => weekly(daysIn(said), intervalIn(said)),
   ],
   ['(?:every|each)(?= (?:morning|afternoon|evening|night)\\b)', () => ({ frequency: 'DAILY', interval: 1, days: [] })],

@@ -1,6 +1,6 @@
 const FILLERS = /(?:, )?(?<![\w'-])(?:[Uu]+[hm]+|[Ee]rm?|[Hh]m+|[Aa]h+|you know,)(?![\w'-])[,.]*/g;
 const OPENERS =
-  /^(?:(?:hey|hi|hello|ok(?:ay)?|oh|so|well|yeah|alright|all right|and|also|then|now|just|please|kindly|quickly|assistant|smart office|go ahead and|let'?s|(?:can|could|would|will) (?:you|we)(?: mind)?|i(?: want| need| would like|'d like)(?: you)? to|i wanna)\b(?!['-])[,.!]* +)+/i;
+  /^(?:(?:hey|hi|hello|ok(?:ay)?|oh|so|well|yeah|alright|all right|and|also|then|now|just|please|kindly|quickly|assistant|smart office|go ahead and|is it possible(?: for you)? to|do you mind|let'?s|(?:can|could|would|will) (?:you|we)(?: mind)?|i(?: want| need| would like|'d like)(?: you)? to|i wanna)\b(?!['-])[,.!]* +)+/i;
 const CLOSERS = /(?:,? (?:please|for me)|[,.] (?:thanks|thank you|ok(?:ay)?|will you|would you)|[\s,.!?…])+$/i;
 
 export function tidy(said: string): string {
@@ -18,7 +18,7 @@ export function trimTitle(text: string): string {
     .replace(/ ([,.])(?= |$)/g, '$1')
     .replace(/,+/g, ',')
     .replace(/^(?:[\s,.:;–-]|(?:to|that|called|named|titled|saying|for|about|of)(?:[ ,:]|$))+/i, '')
-    .replace(/(?:[\s,.:;!?–-]|\b(?:due|and|it's|it is)$)+$/i, '')
+    .replace(/(?:[\s,.:;!?–-]|\b(?:(?:is |are )?due|and|it's|it is)$)+$/i, '')
     .replace(/^["“](.*)["”]$/, '$1');
   return title.charAt(0).toUpperCase() + title.slice(1);
 }

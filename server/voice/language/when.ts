@@ -91,7 +91,7 @@ export function readWhen(
     parts = both;
     used.push(mention);
   }
-  const isUsed = parts.day || parts.clock || parts.inMinutes !== undefined;
+  const isUsed = parts.day || parts.todayUnlessSaid || parts.clock || parts.inMinutes !== undefined;
   const rest = (isUsed ? used : [])
     .sort((a, b) => b.index - a.index)
     .reduce((left, mention) => `${left.slice(0, mention.index)} ${left.slice(endOf(mention))}`, text);

@@ -1,6 +1,7 @@
 import type { Parts } from '@/core/dates/rule';
 import { shiftDate, toInstant, toLocal, weekdayOf } from '@/core/time';
 import { alarmModel, type Alarm } from '@/core/tools/models';
+import { digitsOf } from '../language/corrections';
 import { sayChoices, sayCount, sayDay, sayList, sayTime, sayWeekdays } from '../language/phrasing';
 import { readRepeat } from '../language/repeats';
 import { trimTitle } from '../language/tidy';
@@ -62,7 +63,7 @@ export const createAlarm: Skill<'createAlarm'> = {
 
 export const listAlarms: Skill<'listAlarms'> = {
   intent: 'listAlarms',
-  claims: ({ words }) => /^(?:list|show|report|read|check)\b.*\balarms?\b|^alarm (?:status|settings)/.test(words),
+  claims: ({ words }) => /^(?:list|show|report|read|check|tell me)\b.*\balarms?\b|^alarm (?:status|settings)|^(?:my )?next alarm$/.test(words),
   async respond(heard) {
     const alarms = await comingAlarms(heard);
     const said = sayList(alarms.map((alarm) => sayAlarm(alarm, heard.today)));
@@ -87,7 +88,7 @@ export const cancelAlarm: Skill<'cancelAlarm'> = {
     ),
   cue: /alarm|wake/,
   async respond(heard) {
-    const words = answerFor(heard, 'which', 'change')?.toLowerCase() ?? heard.words;
+    const words = digitsOf(answerFor(heard, 'which', 'change') ?? heard.words);
     const { parts } = readWhen(heard, words.replace(/\b(?:my|the) (?=\d)/, 'at ').replace(/ alarms?/, ''), {
       expectsTime: true,
       slots: [],

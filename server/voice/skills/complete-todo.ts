@@ -18,9 +18,11 @@ const LOOSE = /\b(?:finished|done with|completed|take|remove|delete|erase) (.+?)
 export const completeTodo: Skill<'completeTodo'> = {
   intent: 'completeTodo',
   claims: ({ text }) => FORMS.some((form) => form.test(text)),
-  cue: /\b(?:off|done|complete|finished|remove|delete|erase)/,
+  cue: /\b(?:off.*(?:list|to[- ]?do|task)|done|complete|finished|remove|delete|erase)/,
   async respond(heard) {
     const todo = await findTodo(heard, [...FORMS, LOOSE].map((form) => form.exec(heard.text)?.[1]).find(Boolean) ?? '');
-    return 'reply' in todo ? todo : { record: { id: todo.id, title: todo.title }, reply: `Mark “${todo.title}” as done?` };
+    return 'reply' in todo
+      ? todo
+      : { record: { id: todo.id, title: todo.title }, reply: `Mark “${todo.title}” as done?` };
   },
 };

@@ -20,6 +20,8 @@ const QUESTIONS: Partial<Record<DeviceAction, string>> = {
   setResistance: 'To what level?',
   setPosition: 'To what percent?',
 };
+const DESCRIBED =
+  /^(?:raise|lower|set|start|stop|slow down|speed up) (?:the|my) (?!front|help|service|reception)([a-z]+) (desk|treadmill|bike|elliptical)\b/;
 const PRESET_NAMES = ['sitting', 'standing', 'walking'];
 
 function commandIn(heard: Heard, said: string): DeviceCommand | undefined {
@@ -31,7 +33,11 @@ function commandIn(heard: Heard, said: string): DeviceCommand | undefined {
   const words = own && noun ? said.replace(digitsOf(own.name), noun) : said;
   const earlier = deviceNamedIn(digitsOf(heard.earlier ?? ''));
   const command = readDeviceCommand(joinHundreds(words), heard.user.units === 'imperial', earlier);
-  return command && own && words !== said ? { ...command, deviceName: own.name } : command;
+  if (command) return own && words !== said ? { ...command, deviceName: own.name } : command;
+  const [, adjective, kind] = DESCRIBED.exec(said) ?? [];
+  const described =
+    adjective && readDeviceCommand(joinHundreds(said.replace(` ${adjective} `, ' ')), heard.user.units === 'imperial');
+  return described ? { ...described, deviceName: `${adjective} ${kind}` } : undefined;
 }
 
 function amended(words: string, change: string): string {

@@ -25,7 +25,7 @@ const FORMS = [
   new RegExp(`\\b(?:add|put|mark|place|save)\\b.* ${CALENDAR}\\b`),
 ];
 const OTHER_BOOKINGS =
-  /\b(?:wake[- ]up|uber|taxi|cab|ride|payments?|transfer|flight|table|reservations?|restaurant|pto|vacation|delivery|movies?|films?|playlist)\b/;
+  /\b(?:wake[- ]up|uber|taxi|cab|ride|payments?|transfer|an? flight|table|reservations?|restaurant|pto|vacation|delivery|movies?|films?|playlist)\b/;
 const WRAPPING = [
   new RegExp(
     `,? (?:(?:and |so |please |can you )*(?:add|put) (?:it|that|this) |needs to be added )?${CALENDAR}\\b`,

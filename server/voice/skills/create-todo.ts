@@ -17,7 +17,7 @@ const OPENING = new RegExp(
   [
     "^(?:add|create|make|set(?: up)?|new|put in|give me|i need|i want|i'd like)(?: me)?(?: an?| another)?(?: new)? (?:task|to[- ]?do|reminder)(?: item)?\\b(?! list)(?: for me)?",
     `^(?:add|put) (?:to|on) (?:my |the )?${TODO_LIST}`,
-    '^(?:task|to[- ]?do|reminder)[:,]',
+    '^(?:task|to[- ]?do|reminder)[:,]|^task (?!list|force)',
     "^(?:remind me|(?:don'?t|do not) (?:let me )?forget|remember(?= to)|make a note(?= to)|note to self|make sure i(?: remember)?)\\b",
   ].join('|'),
   'i',
@@ -69,6 +69,10 @@ export const createTodo: Skill<'createTodo'> = {
     if (due?.time) record.dueAt = toIso(toInstant(due.date, due.time, heard.timeZone));
     else if (due) record.dueOn = due.date;
     if (record.dueAt && /remind|forget/.test(heard.words)) record.reminderAt = record.dueAt;
-    return { record, reply: `Add “${title}”${due ? `, due ${sayMoment(due, heard.today)}` : ' to your to-dos'}?` };
+    const level = priority && priority !== 'med' ? `, with ${priority} priority` : '';
+    return {
+      record,
+      reply: `Add “${title}”${due ? `, due ${sayMoment(due, heard.today)}` : ' to your to-dos'}${level}?`,
+    };
   },
 };

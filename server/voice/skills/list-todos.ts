@@ -28,7 +28,7 @@ export function sayDue(todos: Todo[], label: string): string {
 
 export const listTodos: Skill<'listTodos'> = {
   intent: 'listTodos',
-  claims: ({ words }) => /^(?:what(?:'s| is) (?:due|overdue)(?! on my)|(?:list|show|read)(?: me)? (?:my|the|all) (?:tasks|to[- ]?do'?s)\b)/.test(words),
+  claims: ({ words }) => /^(?:what(?:'s| is) (?:due|overdue)(?! on my)|(?:list|show|read|recite|tell|give)(?: me| out| back)? (?:my|the|all) (?:tasks|to[- ]?do'?s)\b)/.test(words),
   async respond(heard) {
     const { services, user, today } = heard;
     const overdue = { ...oneDay(shiftDate(today, -1), today), label: 'before today' };

@@ -11,13 +11,16 @@ const NAME =
   '(?:resting |body |current )?(?:heart ?rate|pulse|temperature|temp|weight|height|waist|hips?|chest|body ?fat|water)(?: size| measurement| intake)?';
 const FORMS = [
   /^(?:log|record|track)\b|\b(?:log|record) (?:that|it)$/,
-  new RegExp(`^(?:add|save|enter|note|put|update|set)(?: down| in)? (?:my |a )?${NAME}(?: of| as| to| at| is)? \\d`),
+  new RegExp(
+    `^(?:add|save|enter|note|put|update|set)(?: down| in)? (?:my |a )?${NAME}(?: of| as| to| at| is|[,:])? \\d`,
+  ),
   /^(?:add|save|enter|note) (?:[\d.]+|an?|half an?|another) ?(?:\w+ )?(?:minutes?|hours?|glass(?:es)?|cups?|bottles?|ml|\w*lit(?:er|re)s?|ounces|oz)\b(?: of)?(?: \w+){0,2}$/,
   new RegExp(`^(?:my )?${NAME}(?: today| now| this morning)?(?: is| was|'s| reads|[:,])?(?: about| at| now)? \\d`),
-  /^i(?: just)? (?:weigh|weighed(?: in at)?)(?: about)? \d|^i(?:'m| am) [\d.]+ ?(?:kg|kilo\w+|pounds|.* tall)$|^i have a (?:temperature|fever) of \d/,
+  /^(?:i(?: just)? weigh(?:ed)?|(?:i )?(?:just )?weighed in at)(?: about)? \d|^i(?:'m| am) [\d.]+ ?(?:kg|kilo\w+|pounds|.* tall)(?: today| now| this morning)?$|^i have a (?:temperature|fever) of \d/,
   /^(?:i(?:'ve| have)? )?(?:just )?(?:drank|drunk|had) .*\b(?:water|ml|glass(?:es)?)$|^i (?:just )?drank .* water\b/,
-  /^i(?:'ve| have)?(?: just)? (?:was active|been (?:sitting|standing|walking|active)|walked|exercised|worked out|ran|cycled|sat|stood|did)\b.*\b(?:minutes|hours?)\b(?: of \w+)?(?: today)?$/,
+  /^i(?:'ve| have)?(?: just)? (?:was active|been (?:sitting|standing|walking|active)|walked|exercised|worked out|ran|cycled|sat|stood|did)\b.*\b(?:minutes|hours?)\b(?: and a half)?(?: of \w+)?(?: today| yesterday| this \w+| at lunch)?$/,
 ];
+const HOLDS_A_QUESTION = /\b(?:is (?:that|it|this)|should i|what|why|how)\b/;
 const OTHER_DRINK = /\b(?:wine|beer|coffee|tea|juice|milk|soda)\b/;
 
 /** When it was taken, if that was not now. */
@@ -33,7 +36,10 @@ function takenAt(heard: Heard): { at?: string; rest: string } {
 export const logHealth: Skill<'logHealth'> = {
   intent: 'logHealth',
   claims: ({ words }) =>
-    kindIn(words) !== undefined && !OTHER_DRINK.test(words) && FORMS.some((form) => form.test(words)),
+    kindIn(words) !== undefined &&
+    !OTHER_DRINK.test(words) &&
+    !HOLDS_A_QUESTION.test(words) &&
+    FORMS.some((form) => form.test(words)),
   respond(heard) {
     const kind = kindIn(heard.words);
     if (!kind) return { reply: "I don't know that kind of reading." };

@@ -1,4 +1,5 @@
 import { memoModel, type Memo } from '@/core/plan/memo';
+import { afterSlip, SLIP } from '../language/corrections';
 import { sayList } from '../language/phrasing';
 import { isQuestion, trimTitle } from '../language/tidy';
 import { bestMatches, MAX_TITLE_LENGTH, stems } from '../language/titles';
@@ -7,7 +8,7 @@ import { answerFor, type Heard, type Skill } from '../skill';
 const MEMO = '(?:list|memo|checklist|notes?)';
 const ADD = '(?:add|put|place|include|stick|write|jot|note)(?: down)?';
 const FORMS = [
-  '^(?:make|take|add) a (?:note|memo)\\b(?! to | item)[:,]?(?<items>.*)',
+  '^(?:make|take|add) (?:a )?(?:note|memo)\\b(?! to | item)[:,]?(?<items>.*)',
   `^${ADD} (?:an? )?(?:new )?(?:memo|checklist|list) item\\b[:,]?(?<items>.*)`,
   `^${ADD} (?:to|on) (?:my |the |our )?(?<memo>.*?) ?${MEMO}\\b[:,]?(?<items>.*)`,
   `^${ADD} (?<items>.+) (?:to|on|onto|in) (?:my|the|our|a) ${MEMO} (?:called|named|for) (?<memo>.+)`,
@@ -36,8 +37,9 @@ export const addMemoItem: Skill<'addMemoItem'> = {
     const said = FORMS.map((form) => form.exec(heard.text)?.groups).find(Boolean);
     const loose = /\badd (?!(?:it|that|them)\b)(.+?)(?: as well| too| to .*|$)/i.exec(heard.text)?.[1];
     const items = (answerFor(heard, 'title', 'change') ?? said?.items ?? loose ?? '')
+      .replace(new RegExp(SLIP, 'gi'), ' no ')
       .split(/,(?: and)? | and /i)
-      .map((item) => trimTitle(item.replace(/^ ?some /i, '')))
+      .map((item) => trimTitle((afterSlip(item) ?? item).replace(/^ ?some /i, '')))
       .filter((item) => item && !/^(?:it|that|this|something|an item)$/i.test(item));
     if (!items.length) return { reply: 'What should I add?', asks: 'title' };
     const name = trimTitle((said ? said.memo : NAMED.exec(heard.text)?.[1]) ?? '');

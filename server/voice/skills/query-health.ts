@@ -11,6 +11,7 @@ const SUMMED: ReadingKind[] = ['sittingMin', 'standingMin', 'activeMin', 'water'
 const MINE =
   'my (?:(?:average|last|latest|current|resting|body|total) )*(?:heart ?rate|pulse|temperature|weight|height|waist|hips?|chest|body ?fat|water(?! bill)|(?:sitting|standing|active) (?:time|minutes)|activity)\\b';
 const FORMS = [
+  /^(?:did|have) i (?:drink|drunk|had|stand|stood|sit|sat|walk|exercise)\w* (?:enough|any|too|much)\b/,
   new RegExp(`^(?:what|how|tell|show|check|give|read)\\b.*\\b${MINE}`),
   new RegExp(`^${MINE}(?: (?:this|last) \\w+| today| yesterday)?$`),
   /^(?:how (?:long|much|many|active|tall)|what)\b.*\b(?:(?:have|did|was|am) i\b|do i weigh)/,
@@ -18,7 +19,10 @@ const FORMS = [
 
 export const queryHealth: Skill<'queryHealth'> = {
   intent: 'queryHealth',
-  claims: ({ words }) => kindIn(words) !== undefined && !/\b(?:should|spen[dt] on|bill|list|allowed)\b/.test(words) && FORMS.some((form) => form.test(words)),
+  claims: ({ words }) =>
+    kindIn(words) !== undefined &&
+    !/\b(?:should|spen[dt] on|bill|list|allowed)\b/.test(words) &&
+    FORMS.some((form) => form.test(words)),
   async respond(heard) {
     const { services, user, today, timeZone } = heard;
     const kind = kindIn(heard.words) ?? 'weight';

@@ -14,7 +14,7 @@ export const setTimer: Skill<'setTimer'> = {
     /^(?:(?:set|start|create|make|new|give me|put on)\b(?: [\w.-]+){0,6} (?:timer|countdown)\b|.*\btimer\b,? for \d|timer\b,? \d|\d+[ -]\w+ timer$)/.test(
       words,
     ),
-  cue: /time|count|(?:tell|know|alert|notify|when).*(?:minute|second|hour)/,
+  cue: /time|count|(?:set|tell|know|alert|notify|when).*(?:minute|second|hour)/,
   respond(heard) {
     const seconds = secondsAsked(heard);
     if (!seconds) return { reply: 'For how long?', asks: 'amount' };
