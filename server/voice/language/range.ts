@@ -11,7 +11,11 @@ export interface DayRange {
   label: string;
 }
 
-export const oneDay = (date: string, today: string): DayRange => ({ from: date, until: shiftDate(date, 1), label: sayDay(date, today) });
+export const oneDay = (date: string, today: string): DayRange => ({
+  from: date,
+  until: shiftDate(date, 1),
+  label: sayDay(date, today),
+});
 
 export function instantsOf({ from, until }: DayRange, timeZone: string): [number, number] {
   return [toInstant(from, '00:00', timeZone), toInstant(until, '00:00', timeZone)];
@@ -26,7 +30,8 @@ export function readRange(heard: Heard): DayRange | undefined {
   const [, which, unit] = (!/day\b/.test(words) && /\b(this|next|last|my|the) (week|month)\b/.exec(words)) || [];
   if (unit) {
     const step = which === 'next' ? 1 : which === 'last' ? -1 : 0;
-    const start = (at: number): string => (unit === 'week' ? shiftDate(mondayOf(today), 7 * at) : (shiftMonths(today, at, 1) ?? today));
+    const start = (at: number): string =>
+      unit === 'week' ? shiftDate(mondayOf(today), 7 * at) : (shiftMonths(today, at, 1) ?? today);
     return { from: start(step), until: start(step + 1), label: `${step ? which : 'this'} ${unit}` };
   }
   const { moment } = readWhen(heard, words);

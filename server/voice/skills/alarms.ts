@@ -63,7 +63,10 @@ export const createAlarm: Skill<'createAlarm'> = {
 
 export const listAlarms: Skill<'listAlarms'> = {
   intent: 'listAlarms',
-  claims: ({ words }) => /^(?:list|show|report|read|check|tell me)\b.*\balarms?\b|^alarm (?:status|settings)|^(?:my )?next alarm$/.test(words),
+  claims: ({ words }) =>
+    /^(?:list|show|report|read|check|tell me)\b.*\balarms?\b|^alarm (?:status|settings)|^(?:my )?next alarm$/.test(
+      words,
+    ),
   async respond(heard) {
     const alarms = await comingAlarms(heard);
     const said = sayList(alarms.map((alarm) => sayAlarm(alarm, heard.today)));

@@ -7,7 +7,8 @@ const MAX_CANDIDATES = 200;
 const MAX_SEARCHES = 4;
 
 async function unfinishedWith({ services, user }: Heard, search: string): Promise<Todo[]> {
-  const find = (group: string): Promise<Todo[]> => services.records.find(user.id, todoModel, { group, search, limit: MAX_CANDIDATES });
+  const find = (group: string): Promise<Todo[]> =>
+    services.records.find(user.id, todoModel, { group, search, limit: MAX_CANDIDATES });
   return (await Promise.all(['doing', 'open'].map(find))).flat();
 }
 

@@ -17,9 +17,14 @@ const PERIODS: Record<Period, [string, string]> = {
   evening: ['17:00', '23:59'],
   night: ['17:00', '23:59'],
 };
-const ASKING = /^(?:what(?:'s| is) (?:up )?next$|am i (?:free|busy|available)\b|(?:how|what) (?:does|is) my (?:day|week|morning|afternoon)\b)/;
+const ASKING =
+  /^(?:what(?:'s| is) (?:up )?next$|am i (?:free|busy|available)\b|(?:how|what) (?:does|is) my (?:day|week|morning|afternoon)\b)/;
 
-export function sayOccurrence({ title, allDay, start }: Occurrence, { timeZone, today }: Heard, withDay = true): string {
+export function sayOccurrence(
+  { title, allDay, start }: Occurrence,
+  { timeZone, today }: Heard,
+  withDay = true,
+): string {
   if (allDay) return `${title}, all day${withDay ? ` ${sayDay(start, today)}` : ''}`;
   const moment = toLocal(start, timeZone);
   return `${title} ${withDay ? sayMoment(moment, today) : `at ${sayTime(moment.time)}`}`;
@@ -29,7 +34,9 @@ const between = ({ services, user, timeZone }: Heard, from: number, to: number):
   occurrencesFor(services, user.id, from, to, timeZone);
 
 async function sayNext(heard: Heard, subject?: string): Promise<string> {
-  const coming = (await between(heard, heard.now, heard.now + LOOK_AHEAD_MS)).filter(({ startMs }) => startMs >= heard.now);
+  const coming = (await between(heard, heard.now, heard.now + LOOK_AHEAD_MS)).filter(
+    ({ startMs }) => startMs >= heard.now,
+  );
   const [next] = subject ? bestMatches(subject, coming) : coming;
   if (!next) return subject ? `I can't find ${subject} in the next two months.` : 'You have nothing coming up.';
   return `${subject ? 'You have' : 'Next is'} ${sayOccurrence(next, heard)}.`;
@@ -50,16 +57,23 @@ export const listEvents: Skill<'listEvents'> = {
     }
     const named = readRange(heard);
     const subject = /^(?:when|what time)(?:'s| is) (?!.*\b(?:next|1th)\b)(.+)/.exec(words)?.[1];
-    if (!named && (subject || /\b(?:next|coming up|upcoming)\b/.test(words))) return { reply: await sayNext(heard, subject) };
+    if (!named && (subject || /\b(?:next|coming up|upcoming)\b/.test(words)))
+      return { reply: await sayNext(heard, subject) };
 
     const range = named ?? oneDay(today, today);
     const isOneDay = range.until === shiftDate(range.from, 1);
-    const period = isOneDay ? (parts.period ?? (/morning|afternoon|evening/.exec(words)?.[0] as Period | undefined)) : undefined;
-    const [from = 0, to = 0] = period ? PERIODS[period].map((time) => toInstant(range.from, time, timeZone)) : instantsOf(range, timeZone);
+    const period = isOneDay
+      ? (parts.period ?? (/morning|afternoon|evening/.exec(words)?.[0] as Period | undefined))
+      : undefined;
+    const [from = 0, to = 0] = period
+      ? PERIODS[period].map((time) => toInstant(range.from, time, timeZone))
+      : instantsOf(range, timeZone);
     const label = period ? `${range.label} in the ${period === 'night' ? 'evening' : period}` : range.label;
     const events = (await between(heard, from, to)).map((occurrence) => sayOccurrence(occurrence, heard, !isOneDay));
     const due = period ? [] : await todosDue(heard, range);
-    const agenda = events.length ? `You have ${sayCount(events.length, 'event')} ${label}: ${sayList(events)}.` : `You have no events ${label}.`;
+    const agenda = events.length
+      ? `You have ${sayCount(events.length, 'event')} ${label}: ${sayList(events)}.`
+      : `You have no events ${label}.`;
     return { reply: due.length ? `${agenda} ${sayDue(due, range.label)}` : agenda };
   },
 };

@@ -1,7 +1,8 @@
 import { answerFor, type Skill } from '../skill';
 
 const NOT_A_NAME = '(?!(?:me|us|you|it|a|an|if|what|how|about|messages?|from|someone|my (?:bank|card|credit))\\b)';
-const SAYING = '(?:,? (?:and (?:tell|ask|let) (?:him|her|them)(?: know)?(?: that)?|and say|saying|to say|that says|telling (?:him|her|them)|that)\\b[:,]?|[:,])';
+const SAYING =
+  '(?:,? (?:and (?:tell|ask|let) (?:him|her|them)(?: know)?(?: that)?|and say|saying|to say|that says|telling (?:him|her|them)|that)\\b[:,]?|[:,])';
 const ONE_NAME = '(?:(?:the|my) )?[^\\s,:]+';
 const SEND = '(?:send|write|compose)(?: an?)?(?: new)? (?:text message|message|text)';
 const FORMS = [
@@ -15,7 +16,9 @@ const FORMS = [
 
 export const sendMessage: Skill<'sendMessage'> = {
   intent: 'sendMessage',
-  claims: ({ text, words }) => !/^(?:tell|let) (?:the |my )?(?:bank|time|date|weather|joke|story)|\bbank\b/.test(words) && FORMS.some((form) => form.test(text)),
+  claims: ({ text, words }) =>
+    !/^(?:tell|let) (?:the |my )?(?:bank|time|date|weather|joke|story)|\bbank\b/.test(words) &&
+    FORMS.some((form) => form.test(text)),
   cue: /text|message|tell|know|write|sms/,
   respond(heard) {
     const request = heard.text.replace(/^.*?\b(?=(?:send|text|message|tell|let)\b)/i, '');

@@ -20,7 +20,8 @@ const PROGRESS = [
   /^(?<subject>.+) is (?<amount>\d+ ?(?:%|percent)|half ?(?:way)?) (?:done|complete|finished)$/,
 ];
 const OTHER_DIALS = /\b(?:lights?|lamp|brightness|volume|fan|thermostat|screen|speaker|blinds?)\b/;
-const REMOVAL = /^(?:delete|remove|cancel) (?:the |my )?(?:(?:task|to[- ]?do)\b(?! list| from)(.*)|(.+) (?:task|to[- ]?do)$)/;
+const REMOVAL =
+  /^(?:delete|remove|cancel) (?:the |my )?(?:(?:task|to[- ]?do)\b(?! list| from)(.*)|(.+) (?:task|to[- ]?do)$)/;
 const POSTPONING = /^(?:move|postpone|push|reschedule|change|make) (.*\b(?:task|to[- ]?do|due)\b.*)/;
 
 function editIn(heard: Heard): Edit | undefined {
@@ -37,11 +38,17 @@ function editIn(heard: Heard): Edit | undefined {
     const outcome = `to ${priority === 'med' ? 'medium' : priority} priority`;
     return { subject: withoutPriority(words).replace(/^\w+ /, ''), changes: { priority }, outcome };
   }
-  const { moment, rest } = readWhen(heard, (!/^make an? /.test(words) && POSTPONING.exec(words)?.[1]) || '', { slots: [] });
+  const { moment, rest } = readWhen(heard, (!/^make an? /.test(words) && POSTPONING.exec(words)?.[1]) || '', {
+    slots: [],
+  });
   if (!moment) return undefined;
   const dueAt = moment.time ? toIso(toInstant(moment.date, moment.time, heard.timeZone)) : null;
   const changes = { dueAt, dueOn: dueAt ? null : moment.date };
-  return { subject: rest.replace(/\b(?:due|date|until)\b/g, ''), changes, outcome: `to be due ${sayMoment(moment, heard.today)}` };
+  return {
+    subject: rest.replace(/\b(?:due|date|until)\b/g, ''),
+    changes,
+    outcome: `to be due ${sayMoment(moment, heard.today)}`,
+  };
 }
 
 export const updateTodo: Skill<'updateTodo'> = {
@@ -53,6 +60,9 @@ export const updateTodo: Skill<'updateTodo'> = {
     const todo = await findTodo(heard, subject);
     if ('reply' in todo) return todo;
     const { id, title } = todo;
-    return { record: { id, title, changes, ...(remove && { remove }) }, reply: remove ? `Delete “${title}”?` : `Set “${title}” ${outcome}?` };
+    return {
+      record: { id, title, changes, ...(remove && { remove }) },
+      reply: remove ? `Delete “${title}”?` : `Set “${title}” ${outcome}?`,
+    };
   },
 };

@@ -26,8 +26,12 @@ export const setPosture: Skill<'setPosture'> = {
 };
 
 const REMINDERS = '(?:(?:my|the|all|health|sitting|water|stand|break) )*(?:reminders|nudges)';
-const PAUSE = new RegExp(`^(?:(?:pause|snooze|mute|silence|suspend|hold|stop|turn off|no(?: more)?) ${REMINDERS}|do not disturb|don'?t (?:remind|nag|disturb) me for)\\b`);
-const RESUME = new RegExp(`^(?:(?:resume|unpause|unmute|restart|turn (?:back )?on) ${REMINDERS}|turn ${REMINDERS} (?:back )?on)$`);
+const PAUSE = new RegExp(
+  `^(?:(?:pause|snooze|mute|silence|suspend|hold|stop|turn off|no(?: more)?) ${REMINDERS}|do not disturb|don'?t (?:remind|nag|disturb) me for)\\b`,
+);
+const RESUME = new RegExp(
+  `^(?:(?:resume|unpause|unmute|restart|turn (?:back )?on) ${REMINDERS}|turn ${REMINDERS} (?:back )?on)$`,
+);
 const MAX_PAUSE_MINUTES = 7 * 24 * 60;
 
 function minutesAsked(heard: Heard): number | undefined {
