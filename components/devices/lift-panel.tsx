@@ -18,13 +18,14 @@ export interface PanelProps {
 }
 
 /** A desk is set by height, and a stand or a wall by percent of its travel. */
-export function LiftPanel({ device, report, onWish }: PanelProps): ReactElement {
+export function LiftPanel({ device, report, onWish }: PanelProps): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
   const [dragged, setDragged] = useState<number>();
   const travel = travelOf(device, report);
   const height = heightOf(device, report);
-  if (!travel || height === undefined) return <Banner message={explainRefusal(device, 'needsRange')} />;
+  if (height === undefined) return null;
+  if (!travel) return <Banner message={explainRefusal(device, 'needsRange')} />;
 
   const isDesk = device.type === 'desk';
   const show = (value: number): string => formatAmount(isDesk ? 'cm' : 'percent', value, units);

@@ -8,7 +8,6 @@ import { roundTo } from '@/core/units';
 import { RecordGone, type LocalRecords } from '../../db/records';
 import { readRows } from '../../db/rows';
 import type { Sample } from '../../devices/driver';
-import { idFor, newId } from '../../utils/id';
 import { serially } from '../../utils/serially';
 
 const SAVE_EVERY_MS = 30_000;
@@ -33,7 +32,7 @@ export class Recorder {
     const now = this.records.context.now();
     if (!this.workout && report.running && !report.stopping) {
       this.workout = beginWorkout(report, now);
-      this.session = { id: newId(), savedAt: now };
+      this.session = { id: this.records.context.newId(), savedAt: now };
     }
     if (!this.workout) return;
     this.workout = advanceWorkout(this.workout, report, now);
@@ -80,7 +79,7 @@ export class Recorder {
   private saveReading(measurement: Measurement, at: number): void {
     if (checkMeasurement(measurement)) return;
     const { deviceId, records } = this;
-    const key = { model: healthReadingModel, id: idFor(`${deviceId}/${measurement.kind}/${at}`) };
+    const key = { model: healthReadingModel, id: `${deviceId.slice(0, 64)}:${measurement.kind}:${at}` };
     this.save(() =>
       records.apply(async (tx) => {
         const [row] = (await readRows(tx, [key])).values();
