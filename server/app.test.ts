@@ -149,3 +149,11 @@ test('a missing speech model is a 503 with the cause, and typing still works', a
     200,
   );
 });
+
+test('the day’s briefing ends with the weather where the place is known', async () => {
+  const member = await office.signIn();
+  const turn = { transcript: 'how does my day look', now: toIso(Date.now()), timeZone: 'UTC' };
+  assert.equal((await member('POST', '/voice', turn)).body.reply, 'You have no events today.');
+  const { body } = await member('POST', '/voice', { ...turn, location: { lat: 52.5, lon: 13.4 } });
+  assert.match(body.reply, /^You have no events today\. .*degrees/);
+});

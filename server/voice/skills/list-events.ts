@@ -2,6 +2,7 @@ import type { Period } from '@/core/dates/rule';
 import type { Occurrence } from '@/core/plan/occurrence';
 import { DAY_MS, MINUTE_MS, shiftDate, toInstant, toLocal } from '@/core/time';
 import { occurrencesFor } from '../../plan/occurrences';
+import { weatherBriefing } from '../../tools/answers';
 import { sayCount, sayDay, sayList, sayMoment, sayTime } from '../language/phrasing';
 import { instantsOf, oneDay, readRange } from '../language/range';
 import { bestMatches } from '../language/titles';
@@ -74,6 +75,8 @@ export const listEvents: Skill<'listEvents'> = {
     const agenda = events.length
       ? `You have ${sayCount(events.length, 'event')} ${label}: ${sayList(events)}.`
       : `You have no events ${label}.`;
-    return { reply: due.length ? `${agenda} ${sayDue(due, range.label)}` : agenda };
+    const isBriefing = isOneDay && range.from === today && /\bmy day\b/.test(words);
+    const weather = isBriefing ? await weatherBriefing(heard) : '';
+    return { reply: [agenda, due.length && sayDue(due, range.label), weather].filter(Boolean).join(' ') };
   },
 };
