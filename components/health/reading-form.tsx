@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { KIND_RULES, READING_KINDS, unitFor } from '@/core/health/kinds';
 import type { HealthReading } from '@/core/health/reading';
 import { draftOf, type ReadingValues } from '@/core/health/reading-form';
-import { toIso } from '@/core/time';
 import { unitSymbol } from '@/core/units';
 import { useForm } from '@/hooks/use-form';
 import { phoneZone } from '@/src/platform/locale';
 import { useUnits } from '@/src/store/account/current';
 import { formatReading, kindName } from '@/src/store/health/amounts';
-import { deleteReading, saveReading, useHistory } from '@/src/store/health/readings';
+import { deleteReading, saveReading, useHistory, takenNow } from '@/src/store/health/readings';
 import { formatDayAndTime } from '@/src/utils/format';
 import { Button, ChipChoice, FormScreen, MomentField, TextField } from '../ui';
 
-const present = (): { takenAt: string } => ({ takenAt: toIso(Date.now()) });
+const present = (): { takenAt: string } => ({ takenAt: takenNow() });
 
 export function ReadingForm({ initial, reading }: { initial: ReadingValues; reading?: HealthReading }): ReactElement {
   const { t } = useTranslation();

@@ -184,11 +184,14 @@ export function readDeviceCommand(
     words,
   );
   if (device === 'mediaWall') {
-    if (isOff || isStop) return { device, action: 'powerOff' };
-    return /\b(?:on|start|wake|power up)\b/.test(words) ? { device, action: 'powerOn' } : undefined;
+    if (isStop) return { device, action: 'stop' };
+    if (isOff) return { device, action: 'powerOff' };
+    if (/\b(?:on|start|wake|power up)\b/.test(words)) return { device, action: 'powerOn' };
+    // "Turn it up" said of a screen is about its sound, not its lift.
+    if (/\bturn\b/.test(words) || !/\bwall\b/.test(said)) return undefined;
   }
   if (isStop || isOff || /\b(?:pause|kill|end)\b/.test(words)) return { device, action: 'stop' };
-  const action = (device === 'desk' || device === 'stand' ? liftAction : exerciseAction)(
+  const action = (device === 'desk' || device === 'stand' || device === 'mediaWall' ? liftAction : exerciseAction)(
     device,
     words,
     numbers[0],

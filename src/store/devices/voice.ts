@@ -56,11 +56,6 @@ async function stop({ device: type }: DeviceRequest): Promise<Resolution> {
 }
 
 async function propose(request: DeviceRequest, wish: Wish): Promise<Resolution> {
-  // "Stop the media wall" can arrive as a request to switch it off, and a moving lift must not wait for a chip.
-  for (const { device, status } of Object.values(usePaired.getState())) {
-    if (wish.action === 'powerOff' && device.type === request.device && status.report.moving)
-      void stopDevice(device.id);
-  }
   const devices = matching(await allDevices(), request);
   const offers = devices.map((device) => ({ device, offer: offerTo(device, wish) }));
   // A wall's plug and its lift are two devices, and only one of them fits any wish.

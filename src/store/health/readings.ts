@@ -9,7 +9,7 @@ import { formatMeasurement } from './amounts';
 
 /** Saves one glass of water, and offers to undo it. */
 export async function logGlass(): Promise<HealthReading> {
-  const glass = await records().save(healthReadingModel, { ...GLASS[currentUnits()], takenAt: toIso(Date.now()) });
+  const glass = await records().save(healthReadingModel, { ...GLASS[currentUnits()], takenAt: takenNow() });
   offerUndo(t('health.glassLogged', { amount: formatMeasurement(glass) }), () =>
     records().remove(healthReadingModel, glass.id),
   );
@@ -30,4 +30,9 @@ export function saveReading(draft: ReadingDraft, id?: string): Promise<HealthRea
 export async function deleteReading(reading: HealthReading): Promise<void> {
   await records().remove(healthReadingModel, reading.id);
   offerUndo(t('health.deleted'), () => saveReading(reading, reading.id));
+}
+
+/** By the server-corrected clock: on a fast phone, its own time would be refused as the future. */
+export function takenNow(): string {
+  return toIso(records().context.now());
 }

@@ -1,5 +1,4 @@
 import { checkMeasurement, healthReadingModel } from '@/core/health/reading';
-import { toIso } from '@/core/time';
 import { t } from '../../i18n';
 import { formatDayAndTime } from '../../utils/format';
 import { navigation } from '../../utils/navigation';
@@ -7,7 +6,7 @@ import { records } from '../account/current';
 import type { VoiceActions } from '../voice/action';
 import { formatMeasurement, kindName } from './amounts';
 import { postureActions } from './posture-voice';
-import { saveReading } from './readings';
+import { saveReading, takenNow } from './readings';
 
 export const healthActions: VoiceActions<'logHealth' | 'setPosture' | 'pauseReminders'> = {
   ...postureActions,
@@ -22,7 +21,7 @@ export const healthActions: VoiceActions<'logHealth' | 'setPosture' | 'pauseRemi
           label: t('health.voice.ask', words),
           details: takenAt ? [formatDayAndTime(takenAt)] : undefined,
           async confirm() {
-            const { id } = await saveReading({ ...measurement, takenAt: takenAt ?? toIso(Date.now()) });
+            const { id } = await saveReading({ ...measurement, takenAt: takenAt ?? takenNow() });
             return { said: t('health.voice.done', words), undo: () => records().remove(healthReadingModel, id) };
           },
           edit: () => navigation.navigate('Reading', { ...measurement, value: String(measurement.value), takenAt }),
