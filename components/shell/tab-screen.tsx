@@ -17,7 +17,7 @@ interface Props {
 export function TabScreen({ title, subtitle, actions, fixed, children }: Props): ReactElement {
   return (
     <>
-      <Row gap="xs" style={styles.header}>
+      <Row style={styles.header}>
         <Column grow gap="none">
           <Text variant="title" role="heading">
             {title}
