@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { HealthReading } from '@/core/health/reading';
 import { useUnits } from '@/src/store/account/current';
 import { formatReading } from '@/src/store/health/amounts';
-import { deleteReading } from '@/src/store/health/readings';
+import { deleteReading, useIsSimulated } from '@/src/store/health/readings';
 import { formatDayAndTime } from '@/src/utils/format';
 import { Card, IconButton, ListRow } from '../ui';
 
@@ -13,11 +13,13 @@ export function HistoryRow({ reading }: { reading: HealthReading }): ReactElemen
   const navigation = useNavigation();
   const amount = formatReading(reading, useUnits());
   const when = formatDayAndTime(reading.takenAt);
+  const isSimulated = useIsSimulated(reading.deviceId).data;
+  const source = reading.imported ? 'imported' : reading.source;
   return (
     <Card list>
       <ListRow
         title={amount}
-        subtitle={`${when} · ${t(`health.history.${reading.imported ? 'imported' : reading.source}`)}`}
+        subtitle={`${when} · ${t(`health.history.${isSimulated ? 'simulated' : source}`)}`}
         onPress={() => navigation.navigate('Reading', { id: reading.id })}
         trailing={
           <IconButton

@@ -1,3 +1,4 @@
+import { deviceModel } from '@/core/devices/models';
 import type { ReadingKind } from '@/core/health/kinds';
 import { GLASS, healthReadingModel, type HealthReading, type ReadingDraft } from '@/core/health/reading';
 import { toIso } from '@/core/time';
@@ -36,3 +37,7 @@ export async function deleteReading(reading: HealthReading): Promise<void> {
 export function takenNow(): string {
   return toIso(records().context.now());
 }
+
+export const useIsSimulated = liveQuery([deviceModel], async (deviceId: string | null) =>
+  Boolean(deviceId && (await records().get(deviceModel, deviceId))?.simulator),
+);
