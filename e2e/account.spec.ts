@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import { button, expect, openTab, signIn, test } from './fixtures';
 
 test('a changed name reaches the server and the greeting', async ({ page, open, member }) => {
@@ -36,4 +37,11 @@ test('a second tab says so, and takes over when the first closes', async ({ page
   await expect(second.getByText('Already open in another tab')).toBeVisible();
   await page.close();
   await expect(button(second, 'Profile')).toBeVisible();
+});
+
+test('everything is exported as JSON from Profile', async ({ page, open, member }) => {
+  await member.api.put('/todos/a', { title: 'File expenses', updatedAt: new Date().toISOString() });
+  await open('profile');
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export everything').click()]);
+  expect(await json(await download.createReadStream())).toMatchObject({ todos: [{ title: 'File expenses' }] });
 });

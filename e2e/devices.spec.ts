@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expect, say, test } from './fixtures';
+import { button, expect, openTab, say, test } from './fixtures';
 
 const SLOW = { timeout: 30_000 };
 const shown = (page: Page, text: string | RegExp) =>
@@ -73,6 +73,9 @@ test('a treadmill goes by voice and touch, and saves its session', async ({ page
   await button(page, 'Faster').click();
   await expect(shown(page, '1.5 km/h')).toBeVisible(SLOW);
   await button(page, 'Back').click();
+  await openTab(page, 'Health');
+  await expect(page.getByText(/^Walking since/)).toBeVisible();
+  await openTab(page, 'Devices');
   await say(page, 'stop');
   await button(page, 'Close').click();
   await row(page, 'treadmill', ' 0 km/h').click(SLOW);
@@ -176,4 +179,13 @@ test("a plug picked in the browser's chooser is identified, then driven over Web
   await button(page, 'Media wall, Connected, Off').click();
   await page.getByRole('switch', { name: 'Power' }).click();
   await expect(shown(page, 'On')).toBeVisible();
+});
+
+test('with imperial units a desk is asked for and shown in inches', async ({ page, open, member }) => {
+  await member.api.patch('/me', { units: 'imperial' });
+  await open('devices');
+  await addSimulated(page, 'desk');
+  await expect(row(page, 'desk', ' 35.4 in')).toBeVisible();
+  await order(page, 'raise the desk to 38 inches', 'Desk to 38 in');
+  await expect(row(page, 'desk', ' 38 in')).toBeVisible(SLOW);
 });

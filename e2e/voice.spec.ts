@@ -41,3 +41,25 @@ test('a call that hangs is given up after 10 s', async ({ page, open, office }) 
   await say(page, 'hello');
   await expect(page.getByRole('dialog').getByText('No connection')).toBeVisible({ timeout: 30_000 });
 });
+
+test('a to-do is completed and an event moved by voice', async ({ page, open, member }) => {
+  const updatedAt = new Date().toISOString();
+  const noonInThreeDays = Math.floor(Date.now() / 86_400_000 + 3) * 86_400_000 + 12 * 3_600_000;
+  const [start, end] = [0, 3_600_000].map((ms) => new Date(noonInThreeDays + ms).toISOString());
+  await member.api.put('/todos/a', { title: 'File expenses', updatedAt });
+  await member.api.put('/events/b', { title: 'Budget meeting', start, end, updatedAt });
+  await open('plan?view=todos');
+  await expect(page.getByText('File expenses')).toBeVisible();
+  await say(page, 'mark the expenses task as done');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /File expenses/ })
+    .click();
+  await expect.poll(async () => (await member.api.get('/todos/a')).data.status).toBe('done');
+  await say(page, 'move the budget meeting to 4 pm');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Budget meeting/ })
+    .click();
+  await expect.poll(async () => (await member.api.get('/events/b')).data.start).not.toBe(start);
+});
