@@ -135,5 +135,5 @@ function readRows(path: string | undefined): string[] {
 const failures = readRows(process.argv[2]).map(failure);
 failures.forEach((message, index) => message && console.error(`Row ${index + 1}: ${message}`));
 const passed = failures.filter((message) => !message).length;
-console.log(`${passed} of ${failures.length} packets pass.`);
+console.log(`${passed} passed, ${failures.length - passed} failed`);
 process.exitCode = passed && passed === failures.length ? 0 : 1;
